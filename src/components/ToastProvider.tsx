@@ -1,0 +1,30 @@
+import { createContext, use, useState, type ReactElement, type ReactNode } from 'react';
+import { Toast, type ToastContent } from './Toast';
+
+interface Toasts {
+  /** Replaces the visible toast. */
+  show: (content: ToastContent) => void;
+  hide: () => void;
+}
+
+const ToastContext = createContext<Toasts | null>(null);
+
+export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
+  const [toast, setToast] = useState<{ id: number; content: ToastContent } | null>(null);
+  const [toasts] = useState<Toasts>(() => ({
+    show: (content) => setToast((previousToast) => ({ id: (previousToast?.id ?? 0) + 1, content })),
+    hide: () => setToast(null),
+  }));
+  return (
+    <ToastContext value={toasts}>
+      {children}
+      {toast && <Toast key={toast.id} {...toast.content} onHide={toasts.hide} />}
+    </ToastContext>
+  );
+}
+
+export function useToast(): Toasts {
+  const toasts = use(ToastContext);
+  if (toasts === null) throw new Error('useToast requires a ToastProvider');
+  return toasts;
+}
