@@ -15,7 +15,7 @@ export interface CatalogEntry {
   catalogId: string;
   name: string;
   kind: 'generic' | 'combination' | 'brand';
-  /** For a brand, the name of its ingredient or combination. */
+  /** For a brand, the name of its ingredient or combination. For an everyday name ("Vitamin D3"), the RxNorm name. */
   ingredientName: string | null;
   products: CatalogProduct[];
 }

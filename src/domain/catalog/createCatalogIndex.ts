@@ -1,28 +1,82 @@
 import { parseCatalogAsset } from './catalogAsset';
 import { createCatalogEntry } from './catalogEntry';
-import type { CatalogIndex } from './catalogMatch';
-import { toSearchKey } from './searchKey';
+import type { CatalogEntry, CatalogIndex, CatalogMatch } from './catalogMatch';
+import { createDirectSearch } from './directSearch';
+import { listQueryVariants } from './queryVariants';
+import { splitWords } from './searchKey';
+import { createSpellingCorrector, type SpellingCorrector } from './spellingCorrector';
+import { createTermTable } from './termTable';
 
+const MAX_RESULT_COUNT = 20;
+/** Longer than any name in RxNorm's prescribable content. */
+const MAX_NAME_LENGTH = 1000;
+/** A longer query is matched only as an exact name. */
+const MAX_QUERY_LENGTH = 100;
+
+interface FoundTerms {
+  direct: number[];
+  corrected: number[];
+}
+
+/** Throws when `asset` does not have the shape of a catalog asset. */
 export function createCatalogIndex(asset: unknown): CatalogIndex {
-  const { records } = parseCatalogAsset(asset);
-  const terms = records.flatMap((record) =>
-    [record.name, record.labelName ?? record.name, ...(record.aliases ?? []), ...(record.synonyms ?? [])].map(
-      (text) => ({ record, text, key: toSearchKey(text) }),
-    ),
-  );
-  const termsByKey = new Map([...terms].reverse().map((term) => [term.key, term]));
+  const table = createTermTable(parseCatalogAsset(asset));
+  const { findExact, findPartial } = createDirectSearch(table);
+  let corrector: SpellingCorrector | undefined;
+
+  function findCorrections(words: readonly string[]): number[] {
+    corrector ??= createSpellingCorrector(table);
+    return corrector(words.join(''));
+  }
+
+  /** Names can differ in punctuation alone, so a term that is literally `text` comes first. */
+  function findName(text: string): number[] {
+    if (text.length > MAX_NAME_LENGTH) return [];
+    const terms = findExact(splitWords(text));
+    const literalText = text.trim().toLowerCase();
+    return [...terms.filter((term) => table.texts[term]?.toLowerCase() === literalText), ...terms];
+  }
+
+  function findTerms(query: string): FoundTerms {
+    const variants = listQueryVariants(splitWords(query));
+    for (const words of variants) {
+      const exact = findExact(words);
+      const direct = [...exact, ...findPartial(words, MAX_RESULT_COUNT)];
+      if (direct.length === 0) continue;
+      // A misspelling of a common name can happen to start a rare one.
+      const isDoubtful = exact.length === 0 && direct.every((term) => term >= table.commonCount);
+      return { direct, corrected: isDoubtful ? findCorrections(words) : [] };
+    }
+    const nameWords = variants[variants.length - 1] ?? [];
+    const corrected = findCorrections(nameWords);
+    if (corrected.length > 0 || nameWords.length < 2) return { direct: [], corrected };
+    const firstWord = nameWords.slice(0, 1);
+    return { direct: [], corrected: [...findExact(firstWord), ...findCorrections(firstWord)] };
+  }
+
+  function toEntry(term: number): CatalogEntry | null {
+    const record = table.records[term];
+    return record ? createCatalogEntry(record, table.texts[term] ?? '') : null;
+  }
+
+  function search(query: string): CatalogMatch[] {
+    const found = query.length > MAX_QUERY_LENGTH ? { direct: [], corrected: [] } : findTerms(query);
+    const directTerms = [...findName(query), ...found.direct];
+    const matchesById = new Map<string, CatalogMatch>();
+    for (const term of new Set([...directTerms, ...found.corrected])) {
+      if (matchesById.size === MAX_RESULT_COUNT) break;
+      const entry = toEntry(term);
+      if (!entry || matchesById.has(entry.catalogId)) continue;
+      matchesById.set(entry.catalogId, { ...entry, isCorrection: !directTerms.includes(term) });
+    }
+    return [...matchesById.values()];
+  }
+
   return {
-    search: (query) => {
-      const key = toSearchKey(query);
-      const matches = terms.filter((term) => key !== '' && term.key.includes(key));
-      return matches
-        .filter((term, index) => matches[index - 1]?.record !== term.record)
-        .slice(0, 20)
-        .map(({ record, text }) => ({ ...createCatalogEntry(record, text), isCorrection: false }));
-    },
+    search,
     findByName: (name) => {
-      const term = termsByKey.get(toSearchKey(name));
-      return term ? createCatalogEntry(term.record, term.text) : null;
+      const [term] = findName(name);
+      return term === undefined ? null : toEntry(term);
     },
   };
 }

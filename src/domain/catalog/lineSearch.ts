@@ -1,18 +1,15 @@
-/** Calls `visit` with the index and text of each line that contains `text`, in order, until it returns false. */
-export type LineSearch = (text: string, visit: (lineIndex: number) => boolean) => void;
+/** Returns the indexes of the first `limit` lines that contain `text` and that `isAccepted` accepts. */
+export type LineSearch = (text: string, limit: number, isAccepted?: (lineIndex: number) => boolean) => number[];
 
 /**
  * Searches all `lines` as one string, because one native `indexOf` is far faster than a loop without a JIT.
- * Each line is preceded by `\n`, so a search text that starts with `\n` matches the start of a line.
+ * Each line is preceded by `lineStart`, so a search text that begins with it matches the start of a line.
  */
-export function createLineSearch(lines: readonly string[]): LineSearch {
-  const joinedLines = `\n${lines.join('\n')}`;
-  const lineOffsets = new Int32Array(lines.length + 1);
+export function createLineSearch(lines: readonly string[], lineStart: string): LineSearch {
+  const joinedLines = lineStart + lines.join(lineStart);
+  const lineOffsets = [0];
   let nextOffset = 0;
-  lines.forEach((line, lineIndex) => {
-    nextOffset += line.length + 1;
-    lineOffsets[lineIndex + 1] = nextOffset;
-  });
+  for (const line of lines) lineOffsets.push((nextOffset += lineStart.length + line.length));
 
   function findLineIndex(offset: number): number {
     let low = 0;
@@ -25,12 +22,14 @@ export function createLineSearch(lines: readonly string[]): LineSearch {
     return low;
   }
 
-  return (text, visit) => {
+  return (text, limit, isAccepted = () => true) => {
+    const lineIndexes: number[] = [];
     let offset = joinedLines.indexOf(text);
-    while (offset !== -1) {
+    while (offset !== -1 && lineIndexes.length < limit) {
       const lineIndex = findLineIndex(offset);
-      if (!visit(lineIndex)) return;
+      if (isAccepted(lineIndex)) lineIndexes.push(lineIndex);
       offset = joinedLines.indexOf(text, lineOffsets[lineIndex + 1]);
     }
+    return lineIndexes;
   };
 }
