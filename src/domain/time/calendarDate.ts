@@ -7,7 +7,7 @@ export interface DateRange {
   to: CalendarDate;
 }
 
-const MILLISECONDS_PER_UTC_DAY = 86_400_000;
+export const MILLISECONDS_PER_UTC_DAY = 86_400_000;
 const EPOCH_WEEKDAY = 4;
 
 /** Returns the number of days since 1970-01-01. UTC has no DST, so arithmetic on the result is exact. */

@@ -1,0 +1,11 @@
+import { QueryClient } from '@tanstack/react-query';
+
+/** All data is local: it is stale only after a commit, and nothing waits for a network or is worth a retry. */
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 60_000 },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+}
