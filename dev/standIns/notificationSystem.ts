@@ -82,16 +82,20 @@ export function createNotificationSystem({ clock, platform, initialState }: Opti
     return first;
   }
 
+  function deliver(request: NotificationRequest, deliveredAt: Instant): void {
+    const { notifications, isChannelBlocked } = state.permissions;
+    if (!state.isPoweredOn || notifications !== 'granted' || isChannelBlocked) return;
+    const { identifier, title, body, trigger, hasDoseActions, payload } = request;
+    const notification = { identifier, title, body, trigger, hasDoseActions, payload, deliveredAt };
+    delivered.delete(identifier);
+    delivered.set(identifier, notification);
+    for (const listener of deliveryListeners) listener(notification);
+  }
+
   function fireDue(now: Instant): void {
     for (let due = findFirstDue(now); due !== null; due = findFirstDue(now)) {
-      const { identifier, title, body, trigger, hasDoseActions, payload } = due.request;
       arm(due.request, due.dueAt);
-      if (!state.isPoweredOn || state.permissions.notifications !== 'granted') continue;
-      if (isAndroid && state.permissions.isChannelBlocked) continue;
-      const notification = { identifier, title, body, trigger, hasDoseActions, payload, deliveredAt: due.dueAt };
-      delivered.delete(identifier);
-      delivered.set(identifier, notification);
-      for (const listener of deliveryListeners) listener(notification);
+      deliver(due.request, due.dueAt);
     }
   }
 
@@ -165,6 +169,11 @@ export function createNotificationSystem({ clock, platform, initialState }: Opti
         }),
       listPending: () => Promise.resolve([...pending.values()]),
       schedule: (request) => changeAsync(() => schedule(request)),
+      present: (identifier, content) =>
+        changeAsync(() => {
+          const instant = clock.getNow();
+          deliver({ ...content, identifier, trigger: { kind: 'instant', instant } }, instant);
+        }),
       cancel: (identifier) =>
         changeAsync(() => {
           schedulingCallCount += 1;

@@ -105,6 +105,17 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
       remind_at INTEGER NOT NULL
     ) STRICT`,
 
+    `CREATE TABLE supply_notice (
+      medication_id TEXT PRIMARY KEY REFERENCES medication (id) ON DELETE CASCADE,
+      remind_at INTEGER NOT NULL
+    ) STRICT`,
+
+    `CREATE TABLE notification_response (
+      id TEXT PRIMARY KEY,
+      received_at INTEGER NOT NULL,
+      deferred_response TEXT
+    ) STRICT`,
+
     `CREATE TABLE setting (
       key TEXT PRIMARY KEY,
       value TEXT NOT NULL

@@ -1,7 +1,8 @@
 import {
   SchedulableTriggerInputTypes,
   type Notification,
-  type NotificationContent,
+  type NotificationContent as NativeContent,
+  type NotificationContentInput,
   type NotificationRequest as NativeRequest,
   type NotificationRequestInput,
   type NotificationResponse as NativeResponse,
@@ -9,16 +10,20 @@ import {
 } from 'expo-notifications';
 import { Platform } from 'react-native';
 import { z } from 'zod';
-import type { NotificationRequest, NotificationTrigger } from '../domain/reminder/notificationRequest';
-import { isCalendarDate, type CalendarDate } from '../domain/time/calendarDate';
-import { getHour, getMinute, isClockTime, type ClockTime } from '../domain/time/clockTime';
+import type {
+  NotificationContent,
+  NotificationRequest,
+  NotificationTrigger,
+} from '../domain/reminder/notificationRequest';
+import { dateSchema, timeSchema } from '../domain/reminder/payload';
+import { getHour, getMinute } from '../domain/time/clockTime';
 import { toInstant } from '../domain/time/instant';
 import type { DeliveredNotification, NotificationResponse } from '../services/notificationScheduler';
 
 export const CHANNEL_ID = 'reminders';
 export const DOSE_CATEGORY_ID = 'dose';
 
-const timeSchema = z.custom<ClockTime>(isClockTime);
+const PAST_TRIGGER: NotificationTrigger = { kind: 'instant', instant: 0 };
 
 /** The trigger is stored in `data` because each system reports it in its own shape, and iOS loses a date's instant. */
 const dataSchema = z.object({
@@ -26,15 +31,15 @@ const dataSchema = z.object({
   trigger: z.discriminatedUnion('kind', [
     z.object({ kind: z.literal('daily'), time: timeSchema }),
     z.object({ kind: z.literal('weekly'), weekday: z.number(), time: timeSchema }),
-    z.object({ kind: z.literal('once'), date: z.custom<CalendarDate>(isCalendarDate), time: timeSchema }),
+    z.object({ kind: z.literal('once'), date: dateSchema, time: timeSchema }),
     z.object({ kind: z.literal('instant'), instant: z.number() }),
   ]),
 });
 
 /** Data that this app did not write matches no planned request, so the next sync cancels its request. */
-const UNKNOWN_DATA: z.infer<typeof dataSchema> = { payload: '', trigger: { kind: 'instant', instant: 0 } };
+const UNKNOWN_DATA: z.infer<typeof dataSchema> = { payload: '', trigger: PAST_TRIGGER };
 
-function readData(content: NotificationContent & { dataString?: string }): z.infer<typeof dataSchema> {
+function readData(content: NativeContent & { dataString?: string }): z.infer<typeof dataSchema> {
   // The Android task receives the native bundle, whose `dataString` the library has not parsed into `data`.
   const data: unknown = content.data ?? JSON.parse(content.dataString ?? 'null');
   return dataSchema.safeParse(data).data ?? UNKNOWN_DATA;
@@ -56,20 +61,25 @@ function toNativeTrigger(trigger: NotificationTrigger): SchedulableNotificationT
   return { type: SchedulableTriggerInputTypes.CALENDAR, repeats: false, year, month, day, ...clockFields };
 }
 
-export function toNativeRequest(request: NotificationRequest): NotificationRequestInput {
-  const { identifier, title, body, trigger, hasDoseActions, payload } = request;
+function toNativeContent(content: NotificationContent, trigger: NotificationTrigger): NotificationContentInput {
   return {
-    identifier,
-    content: {
-      title,
-      body,
-      data: { payload, trigger },
-      sound: 'default',
-      interruptionLevel: 'timeSensitive',
-      ...(hasDoseActions && { categoryIdentifier: DOSE_CATEGORY_ID }),
-    },
-    trigger: toNativeTrigger(trigger),
+    title: content.title,
+    body: content.body,
+    data: { payload: content.payload, trigger },
+    sound: 'default',
+    interruptionLevel: 'timeSensitive',
+    ...(content.hasDoseActions && { categoryIdentifier: DOSE_CATEGORY_ID }),
   };
+}
+
+export function toNativeRequest(request: NotificationRequest): NotificationRequestInput {
+  const { identifier, trigger } = request;
+  return { identifier, content: toNativeContent(request, trigger), trigger: toNativeTrigger(trigger) };
+}
+
+export function toImmediateNativeRequest(identifier: string, content: NotificationContent): NotificationRequestInput {
+  const trigger = Platform.OS === 'android' ? { channelId: CHANNEL_ID } : null;
+  return { identifier, content: toNativeContent(content, PAST_TRIGGER), trigger };
 }
 
 export function fromNativeRequest({ identifier, content }: NativeRequest): NotificationRequest {

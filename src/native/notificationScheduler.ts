@@ -7,6 +7,7 @@ import {
   fromNativeNotification,
   fromNativeRequest,
   fromNativeResponse,
+  toImmediateNativeRequest,
   toNativeRequest,
 } from './notificationMapping';
 
@@ -29,7 +30,7 @@ async function registerChannelAndActions(isAndroid: boolean): Promise<void> {
 /** `undetermined` means that the system dialog can still be shown; Android reports `denied` before the first request. */
 function toPermissionStatus(permission: Notifications.NotificationPermissionsStatus): PermissionStatus {
   if (permission.status === Notifications.PermissionStatus.GRANTED) return 'granted';
-  // On Android 12 and earlier, `granted` refers to a runtime permission that does not exist and so cannot be requested.
+  // `granted` with another status means that Android has the runtime permission but the app's switch is off.
   return permission.canAskAgain && !permission.granted ? 'undetermined' : 'denied';
 }
 
@@ -72,6 +73,10 @@ export function createNotificationScheduler(): NotificationScheduler {
     async schedule(request) {
       await ensureRegistered();
       await Notifications.scheduleNotificationAsync(toNativeRequest(request));
+    },
+    async present(identifier, content) {
+      await ensureRegistered();
+      await Notifications.scheduleNotificationAsync(toImmediateNativeRequest(identifier, content));
     },
     cancel: (identifier) => Notifications.cancelScheduledNotificationAsync(identifier),
     listDelivered: async () => (await Notifications.getPresentedNotificationsAsync()).map(fromNativeNotification),

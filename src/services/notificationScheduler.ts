@@ -1,4 +1,4 @@
-import type { NotificationRequest } from '../domain/reminder/notificationRequest';
+import type { NotificationContent, NotificationRequest } from '../domain/reminder/notificationRequest';
 import type { Instant } from '../domain/time/instant';
 
 export type PermissionStatus = 'undetermined' | 'granted' | 'denied';
@@ -29,6 +29,8 @@ export interface NotificationScheduler {
   listPending: () => Promise<NotificationRequest[]>;
   /** Adds a request, replacing a pending one with the same identifier. */
   schedule: (request: NotificationRequest) => Promise<void>;
+  /** Shows a notification at once. It is never pending. */
+  present: (identifier: string, content: NotificationContent) => Promise<void>;
   cancel: (identifier: string) => Promise<void>;
   listDelivered: () => Promise<DeliveredNotification[]>;
   dismiss: (identifier: string) => Promise<void>;

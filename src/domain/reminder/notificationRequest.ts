@@ -10,13 +10,16 @@ export type NotificationTrigger =
   /** Fires once at an absolute time, whatever the time zone. */
   | { kind: 'instant'; instant: Instant };
 
-export interface NotificationRequest {
-  identifier: string;
+export interface NotificationContent {
   title: string;
   body: string;
-  trigger: NotificationTrigger;
   /** Whether the notification offers Taken and Snooze. */
   hasDoseActions: boolean;
   /** Versioned text that comes back with a response. It is the same for every firing of a repeat. */
   payload: string;
+}
+
+export interface NotificationRequest extends NotificationContent {
+  identifier: string;
+  trigger: NotificationTrigger;
 }

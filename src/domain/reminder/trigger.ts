@@ -1,5 +1,5 @@
 import { addDays, getWeekday } from '../time/calendarDate';
-import { toCalendarDate, toInstant, type Instant } from '../time/instant';
+import { toCalendarDate, toInstant, toLocalDateTime, type Instant } from '../time/instant';
 import type { NotificationTrigger } from './notificationRequest';
 
 /** Returns the first firing of `trigger` later than `after` in the phone's time zone, or null when there is none. */
@@ -27,4 +27,13 @@ export function getTriggerKey(trigger: NotificationTrigger): string {
     case 'instant':
       return `instant/${trigger.instant}`;
   }
+}
+
+/**
+ * Returns a one-shot trigger that follows the wall clock, as doses do. The second pass of an hour that DST repeats has
+ * no wall-clock reading of its own and gets an absolute trigger.
+ */
+export function createWallClockTrigger(instant: Instant): NotificationTrigger {
+  const reading = toLocalDateTime(instant);
+  return toInstant(reading) === instant ? { kind: 'once', ...reading } : { kind: 'instant', instant };
 }

@@ -1,0 +1,87 @@
+import type { Dose } from '../dose/dose';
+import type { ClockTime } from '../time/clockTime';
+import { HOUR_MS, type Instant } from '../time/instant';
+import { createWeekdayMask, type WeekdayMask } from '../time/weekdays';
+import { groupBy, sumBy, type NonEmptyArray } from './collections';
+import type { Frequency, UpcomingDose } from './repeats';
+
+const WEEK_MS = 7 * 24 * HOUR_MS;
+
+/** One request that names its doses. A repeat holds the doses of its first firing. */
+export interface DoseReminder {
+  frequency: Frequency;
+  weekday: number;
+  doses: NonEmptyArray<Dose>;
+}
+
+/** Requests of one frequency for one person and one time. */
+export interface ReminderGroup {
+  personId: string;
+  time: ClockTime;
+  firstDoseAt: Instant;
+  reminders: DoseReminder[];
+  /** The requests that name one weekday alone. */
+  remindersByWeekday: Map<number, NonEmptyArray<DoseReminder>>;
+  weekdayMask: WeekdayMask;
+  /** The doses in the coming week plus the days on which a check repeat would fire for nothing. */
+  firingCountInWeek: number;
+}
+
+function createGroup(frequency: Frequency, upcoming: UpcomingDose[], now: Instant): ReminderGroup[] {
+  const firings = [...groupBy(upcoming, ({ dose }) => dose.date).values()].map(([first, ...others]): DoseReminder => ({
+    frequency: frequency === 'once' ? 'once' : 'weekly',
+    weekday: first.weekday,
+    doses: [first.dose, ...others.map(({ dose }) => dose)],
+  }));
+  const [firstFiring] = firings;
+  if (firstFiring === undefined) return [];
+  const [{ personId, time, scheduledAt }] = firstFiring.doses;
+  const remindersByWeekday = groupBy(firings, ({ weekday }) => weekday);
+  const firingsInWeek = firings.filter(({ doses }) => doses[0].scheduledAt <= now + WEEK_MS);
+  return [
+    {
+      personId,
+      time,
+      firstDoseAt: scheduledAt,
+      reminders: frequency === 'daily' ? [{ ...firstFiring, frequency }] : firings,
+      remindersByWeekday,
+      weekdayMask: createWeekdayMask([...remindersByWeekday.keys()]),
+      firingCountInWeek: 7 + sumBy(firingsInWeek, ({ doses }) => doses.length - 1),
+    },
+  ];
+}
+
+interface Groupings {
+  /** One repeat names all of a person's repeating doses at a time. */
+  merged: ReminderGroup[];
+  /** Daily doses have a repeat of their own where that takes fewer requests. */
+  compact: ReminderGroup[];
+}
+
+/**
+ * Groups `upcomingDoses`, which are in chronological order, by person, time and frequency. Doses that cannot repeat get
+ * one-shots beside the repeat, which therefore goes on when they run out. Groups are ordered by their first dose.
+ */
+export function groupReminders(upcomingDoses: readonly UpcomingDose[], now: Instant): Groupings {
+  const groupings: Groupings = { merged: [], compact: [] };
+
+  for (const upcoming of groupBy(upcomingDoses, ({ dose }) => dose.personId + dose.time).values()) {
+    const oneShots = upcoming.filter(({ frequency }) => frequency === 'once');
+    const dailyRepeats = upcoming.filter(({ frequency }) => frequency === 'daily');
+    const weeklyRepeats = upcoming.filter(({ frequency }) => frequency === 'weekly');
+    const allRepeats = upcoming.filter(({ frequency }) => frequency !== 'once');
+    const split = [...createGroup('daily', dailyRepeats, now), ...createGroup('weekly', weeklyRepeats, now)];
+    const merged = split.length > 1 ? createGroup('weekly', allRepeats, now) : split;
+    const isSplitCheaper = countReminders(split) < countReminders(merged);
+    const once = createGroup('once', oneShots, now);
+    groupings.merged.push(...merged, ...once);
+    groupings.compact.push(...(isSplitCheaper ? split : merged), ...once);
+  }
+
+  groupings.compact.sort((first, second) => first.firstDoseAt - second.firstDoseAt);
+  return groupings;
+}
+
+export function countReminders(groups: readonly ReminderGroup[]): number {
+  return sumBy(groups, (group) => group.reminders.length);
+}
