@@ -43,7 +43,7 @@ export function Button({
   accessibilityLabel = label,
   style,
 }: ButtonProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const fills: Record<ButtonVariant, string> = {
     primary: colors.primary,
     secondary: useControlFill(),
@@ -62,7 +62,7 @@ export function Button({
       style={[styles.button, styles[isQuiet ? 'quiet' : size], { backgroundColor: fills[variant] }, style]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {!isBusy && icon && <Icon icon={icon} color={color} size={isQuiet ? 18 : 20} strokeWidth={2.4} />}
+      {!isBusy && !isLargeText && icon && <Icon icon={icon} color={color} size={isQuiet ? 18 : 20} strokeWidth={2.4} />}
       <Text
         variant={isQuiet && size === 'compact' ? 'secondary' : 'item'}
         weight="bold"

@@ -1,7 +1,9 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { createContext, use, useLayoutEffect, useRef, type ComponentRef, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import { createStyles } from '../theme/createStyles';
 import { SPACING } from '../theme/layout';
+import { TYPE_SCALE } from '../theme/typography';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
@@ -11,6 +13,7 @@ export const ErrorViewsContext = createContext<Set<ComponentRef<typeof View>> | 
 
 /** Renders nothing when `message` is undefined. */
 export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
+  const styles = useStyles();
   const errorViews = use(ErrorViewsContext);
   const viewRef = useRef<ComponentRef<typeof View>>(null);
   useAnnouncement(message);
@@ -36,8 +39,8 @@ export function FieldError({ message }: { message: string | undefined }): ReactE
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ fontScale }) => ({
   row: { flexDirection: 'row', gap: 6, paddingVertical: SPACING.xs },
-  icon: { paddingTop: 2 },
+  icon: { height: TYPE_SCALE.secondary.lineHeight * fontScale, justifyContent: 'center' },
   message: { flexShrink: 1 },
-});
+}));

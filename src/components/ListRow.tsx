@@ -9,7 +9,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-checked' | 'aria-expanded'> {
+interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-checked' | 'aria-expanded' | 'accessibilityHint'> {
   title: ReactNode;
   /** A small caption above the title. */
   label?: string;

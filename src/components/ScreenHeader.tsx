@@ -59,8 +59,13 @@ function HeaderButton({ label, accessibilityLabel = label, ...touchableProps }: 
 
 const useStyles = createStyles(({ isLargeText }) => ({
   bar: { flexDirection: 'row', alignItems: 'center', minHeight: 52, paddingHorizontal: SPACING.sm },
-  side: { flexGrow: 1, flexDirection: 'row', minWidth: isLargeText ? MIN_TOUCH_TARGET : 84 },
+  side: {
+    flexGrow: 1,
+    flexBasis: isLargeText ? 'auto' : 0,
+    flexDirection: 'row',
+    minWidth: isLargeText ? MIN_TOUCH_TARGET : 84,
+  },
   trailingSide: { justifyContent: 'flex-end' },
   title: { flexShrink: 1 },
-  button: { paddingHorizontal: SPACING.md },
+  button: { flexShrink: 1, paddingHorizontal: SPACING.md },
 }));

@@ -38,6 +38,7 @@ export function SelectField<Value>({
       <ListRow
         {...(layout === 'inline' ? { title: label, value: valueLabel } : { label, title: valueLabel })}
         accessibilityLabel={`${label}, ${valueLabel}`}
+        accessibilityHint={frameProps.error}
         leading={leading}
         trailing={<Icon icon={ChevronDown} color="textSecondary" />}
         onPress={() => setIsOpen(true)}

@@ -1,6 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { use, type ReactElement, type ReactNode } from 'react';
+import { use, useEffect, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,6 +11,7 @@ import { ModalLayer } from './ModalLayer';
 import { Overlay } from './OverlayProvider';
 import { Reveal } from './Reveal';
 import { Text } from './Text';
+import { useToast } from './ToastProvider';
 
 interface SheetPanelProps {
   title: string;
@@ -36,6 +37,11 @@ export function Sheet({ isOpen = true, ...panelProps }: SheetPanelProps & { isOp
 function SheetPanel({ title, onClose, footer, children }: SheetPanelProps): ReactElement {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const navigation = use(NavigationContext);
+  const toast = useToast();
+  // An earlier toast would cover the sheet's last rows.
+  useEffect(() => toast.hide(), [toast]);
+  useEffect(() => navigation?.addListener('blur', onClose), [navigation, onClose]);
   return (
     <ModalLayer role="dialog" label={title} onDismiss={onClose}>
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.container}>

@@ -22,7 +22,9 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): Rea
       aria-checked={value}
       accessibilityLabel={rowProps.title}
       onPress={() => onChange(!value)}
-      trailing={
+      accessibilityHint={rowProps.subtitle}
+      hasChevron={false}
+      value={
         <View style={[styles.track, value && styles.checkedTrack]}>
           <View style={[styles.thumb, value && styles.checkedThumb]} />
         </View>

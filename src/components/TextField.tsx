@@ -81,6 +81,7 @@ const useStyles = createStyles(({ fontScale, isLargeText }) => ({
     alignItems: 'center',
     gap: SPACING.sm,
     marginTop: isLargeText ? 0 : -10,
+    paddingBottom: isLargeText ? SPACING.sm : 0,
     paddingHorizontal: SPACING.lg,
   },
   input: { flex: 1 },

@@ -11,7 +11,7 @@ export interface MedicationPalette {
 }
 
 export const MEDICATION_PALETTES: Record<IconColor, MedicationPalette> = {
-  white: { base: '#FFFFFF', shade: '#A9B8CA', light: '#EEF3F9', tile: { light: '#D9E3F0', dark: '#334357' } },
+  white: { base: '#FFFFFF', shade: '#8FA1B8', light: '#E9EFF7', tile: { light: '#CEDAEA', dark: '#334357' } },
   yellow: { base: '#F6C433', shade: '#CF9710', light: '#FFFDF5', tile: { light: '#FCEFC4', dark: '#4A4220' } },
   orange: { base: '#F7A552', shade: '#D47A22', light: '#FFFAF3', tile: { light: '#FDE8D0', dark: '#4D3B26' } },
   coral: { base: '#F6A099', shade: '#D66F68', light: '#FFF9F8', tile: { light: '#FDE5E2', dark: '#4E3836' } },

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { Circle, G, Path, Rect } from 'react-native-svg';
+import { Circle, G, Path } from 'react-native-svg';
 import type { IconColor, IconShape } from '../../domain/medication/forms';
 import { PERSON_COLORS } from '../../domain/person/person';
 import { MEDICATION_PALETTES } from '../../theme/medicationColors';
 import { MedicationShape } from './MedicationShape';
+import { RoundedRect } from './RoundedRect';
 
 const TEAL = { base: '#12897E', shade: '#0A5A53', light: '#FFFFFF' };
 const PAPER_EDGE = '#B9D3CE';
@@ -60,8 +61,8 @@ export const SCENES = {
   ),
   reports: () => (
     <>
-      <Rect x={74} y={39} width={92} height={126} rx={14} fill={PAPER_EDGE} />
-      <Rect x={74} y={35} width={92} height={126} rx={14} fill={TEAL.light} />
+      <RoundedRect x={74} y={39} width={92} height={126} rx={14} fill={PAPER_EDGE} />
+      <RoundedRect x={74} y={35} width={92} height={126} rx={14} fill={TEAL.light} />
       <Circle cx={97} cy={60} r={9} fill={PERSON_COLORS[0].value} />
       <Path d="M115 55h34M115 66h20" {...LINE} stroke={PAPER_EDGE} strokeWidth={5} />
       <Path d="M94 140v-22M111 140v-36M146 140V92" {...LINE} stroke={TEAL.base} strokeWidth={11} />
@@ -72,7 +73,7 @@ export const SCENES = {
   ),
   search: () => (
     <>
-      <Path d="M143 123l29 29" {...LINE} stroke={TEAL.shade} strokeWidth={16} />
+      <Path d="M143 123l29 29" {...LINE} stroke={TEAL.base} strokeWidth={16} />
       <Circle cx={110} cy={90} r={43} fill={TEAL.light} stroke={TEAL.base} strokeWidth={10} />
       <PlacedShape shape="ovalTablet" color="yellow" x={110} y={90} scale={1.6} />
       <PlacedShape shape="roundTablet" color="coral" x={48} y={150} scale={1.3} />
@@ -82,9 +83,9 @@ export const SCENES = {
   scan: () => (
     <>
       <Path d="M92 66h56v74a10 10 0 0 1-10 10h-36a10 10 0 0 1-10-10z" fill={orange.base} />
-      <Rect x={86} y={50} width={68} height={20} rx={6} fill={TEAL.light} />
-      <Rect x={92} y={70} width={56} height={4} fill={orange.shade} />
-      <Rect x={92} y={86} width={56} height={46} fill={TEAL.light} />
+      <RoundedRect x={86} y={50} width={68} height={20} rx={6} fill={TEAL.light} />
+      <RoundedRect x={92} y={70} width={56} height={4} fill={orange.shade} />
+      <RoundedRect x={92} y={86} width={56} height={46} fill={TEAL.light} />
       <Path d="M102 97h36M102 121h22" {...LINE} stroke={PAPER_EDGE} strokeWidth={5} />
       <Path
         d="M62 62V50a12 12 0 0 1 12-12h4M178 62V50a12 12 0 0 0-12-12h-4M62 138v12a12 12 0 0 0 12 12h4M178 138v12a12 12 0 0 1-12 12h-4M72 109h96"
@@ -116,8 +117,8 @@ export const SCENES = {
   lock: () => (
     <>
       <Path d="M96 92V72a24 24 0 0 1 48 0v20" {...LINE} stroke={yellow.base} strokeWidth={12} />
-      <Rect x={76} y={89} width={88} height={66} rx={18} fill={TEAL.shade} />
-      <Rect x={76} y={84} width={88} height={66} rx={18} fill={TEAL.base} />
+      <RoundedRect x={76} y={89} width={88} height={66} rx={18} fill={TEAL.shade} />
+      <RoundedRect x={76} y={84} width={88} height={66} rx={18} fill={TEAL.base} />
       <Circle cx={120} cy={111} r={9} fill={TEAL.light} />
       <Path d="M120 114v15" {...LINE} stroke={TEAL.light} strokeWidth={8} />
       <Sparkle color={blue.base} x={192} y={46} scale={1.2} />
