@@ -1,0 +1,38 @@
+import { UNIT } from './doseRules';
+import { createMarkerRule, NUMBER, RANGE, type PhraseRule } from './phrase';
+
+const UNDER_A_DAY = String.raw`(?:${RANGE} (?:minutes|seconds|secs?)|(?:\d+~)?(?:\d|1\d|0\.5|an) hours?)`;
+
+/** Fixed expressions that contain a number or a schedule word and leave the schedule as it is. */
+export const AUXILIARY_RULES: PhraseRule[] = [
+  createMarkerRule(
+    'preposition',
+    '(?:or )?(?:as|per) (?:directed|instructed|prescribed|advised|discussed)|per (?:package|md|doctor|mouth|os|rectum|vagina|tube|peg|nebulizer|nostril|eye|ear)',
+  ),
+  createMarkerRule(
+    'neutral',
+    'until (?:(?:all|it|is|are|the|they|medication|medicine|bottle|course|tablets|capsules) ){0,3}(?:gone|finished|taken|consumed|completed?|empty|done|used)',
+  ),
+  createMarkerRule('advice', 'until'),
+  createMarkerRule('neutral', 'do (?:all )?this|(?:around|round) the clock|long (?:- )?term'),
+  createMarkerRule('preposition', '(?:same|any) time(?: of (?:the )?day)?(?: , but)?|(?:largest|main) meal of the day'),
+  createMarkerRule('neutral', 'with or without|(?:before|with) or (?:after|with)(?= (?:food|a meal|meals|eating))'),
+  createMarkerRule('advice', 'with (?:food|milk|food or milk|a meal|a snack) (?:if|when)'),
+  createMarkerRule('neutral', '(?:water|use|external|externally|mouth|eyes?) (?:, )?only'),
+  createMarkerRule(
+    'advice',
+    'may (?:cause|make|impair|discolor)|may (?:be )?(?:take|taken|give) with|may (?:crush|open)',
+  ),
+  createMarkerRule('neutral', 'after (?:each|every) use|other (?:medications?|medicines?|meds|drugs)|first food'),
+  createMarkerRule('neutral', '(?:type|stage) [1-4]|911|(?:[gj]|peg) - tube|(?:pain )?(?:scale|score|level) \\d+~\\d+'),
+  createMarkerRule(
+    'neutral',
+    `(?:no|${NUMBER}) refills?|refills?(?: x)? ${NUMBER}|(?:dispense|disp|qty|quantity|#) (?:# )?${NUMBER}(?: ${UNIT})?`,
+  ),
+  createMarkerRule('neutral', `(?:for )?(?:a )?${NUMBER} (?:- )?(?:days?|months?) supply|days? supply ${NUMBER}`),
+  createMarkerRule('neutral', `${UNDER_A_DAY} apart|(?:on for )?12 hours on (?:, |and |then |/ )?12 hours off`),
+  createMarkerRule('neutral', '(?:and |then )?(?:leave )?off for 12 hours'),
+  createMarkerRule('shortSpan', `(?:for|after|within|over|wait) (?:up to |at least |about )?${UNDER_A_DAY}`),
+  createMarkerRule('whileAwake', 'while awake|during the day|during waking hours'),
+  createMarkerRule('negation', '(?:do not|avoid)(?: (?:stop|skip|split))?'),
+];

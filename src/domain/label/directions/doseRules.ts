@@ -1,0 +1,49 @@
+import { createMarkerRule, createRule, NUMBER, parseRange, RANGE, type Phrase, type PhraseRule } from './phrase';
+import { UNITS_BY_WORD } from './units';
+
+export const UNIT = `(?:${[...UNITS_BY_WORD.keys()].join('|')})`;
+const SOLID = '(?:tablets?|tabs?|capsules?|caps?|patch|suppository|drop|puff|spray|packet|lozenge|teaspoon(?:ful)?)';
+const STRENGTH = String.raw`[\d.~/]+ (?:mg|mcg|g|meq|units?|milligrams?)`;
+const ADJECTIVES =
+  '(?:(?:of|a|an|the|whole|full|level|heaping|oral|chewable|sublingual|rectal|vaginal|nasal|eye|ear|transdermal|new|soft|gel|extended|delayed|release|er|xr|dr|international|metered|prefilled|fl|-) ){0,3}';
+const PER_DAY = '(?:(?:per|a|in|in a|in any|each|every|within|/) )?(?:(?:1 )?day|daily|24 (?:- )?hours?(?: period)?)';
+const LIMIT_OPENER = [
+  '(?:(?:do )?not (?:to )?exceed|nte)(?: more than)?(?: a maximum of)?',
+  '(?:(?:take|use|give) )?(?:no|not) more than',
+  'do not (?:take|use|give) more than',
+  '(?:(?:up )?to a |with a )?maximum(?: (?:dose|dosage|amount))?(?: (?:of|is))?',
+  'limit(?: (?:of|to))?',
+].join('|');
+const DAILY_LIMIT_OPENER = '(?:maximum daily (?:dose|dosage|amount)|maximum per day|daily maximum|mdd)(?: (?:of|is))?';
+const LIMIT_AMOUNT = `(${RANGE})(?: (${UNIT}|times|pills))?`;
+
+function createDose(amount: string | undefined, unitWord = ''): Phrase[] {
+  return [{ kind: 'dose', amount: parseRange(amount), unit: UNITS_BY_WORD.get(unitWord) ?? null }];
+}
+
+function createDailyLimit([amount, unitWord = '']: (string | undefined)[]): Phrase[] {
+  const unit = unitWord === 'times' ? 'dose' : (UNITS_BY_WORD.get(unitWord) ?? null);
+  return [{ kind: 'dailyLimit', amount: parseRange(amount).min, unit }];
+}
+
+export const LIMIT_RULES: PhraseRule[] = [
+  createRule(`${DAILY_LIMIT_OPENER} (?:- )?${LIMIT_AMOUNT}(?: ${PER_DAY})?`, createDailyLimit),
+  createRule(`(?:${LIMIT_OPENER}) ${LIMIT_AMOUNT}(?: ${STRENGTH})?(?: of [a-z]+)? ${PER_DAY}`, createDailyLimit),
+  createRule(`up to (${RANGE}) (${UNIT}) (?:per day|a day|/ day|in 24 hours)`, createDailyLimit),
+  // A limit over another span, or over none, cannot be restated per 24 hours.
+  createMarkerRule('neutral', `(?:${LIMIT_OPENER}) ${RANGE}(?: ${UNIT})?(?: (?:per|a|/) (?:week|month|episode))?`),
+];
+
+export const DOSE_RULES: PhraseRule[] = [
+  createMarkerRule(
+    'preposition',
+    `(?:with|in|into) (?:at least |a |about )?${RANGE} (?:- )?(?:fl )?(?:oz|ounces?|ml|cups?|glass|glasses|full glass)(?: (?:of|glass|water|liquid|fluid|juice|milk|beverage))`,
+  ),
+  createMarkerRule('neutral', `${STRENGTH} / (?:${NUMBER} )?(?:${UNIT}|hour|act)|${NUMBER} %`),
+  createMarkerRule('neutral', String.raw`[\d.]+/[\d./]+ (?:mg|mcg)`),
+  createMarkerRule('neutral', '(?:a|1) (?:thin|small|light|pea) (?:film|strip|layer|amount|application)'),
+  createRule(`(${RANGE}) (?:x |of (?:a |the )?)?${STRENGTH} (${SOLID})`, ([amount, unit]) => createDose(amount, unit)),
+  createRule(`(${RANGE}) ${ADJECTIVES}(${UNIT})`, ([amount, unit]) => createDose(amount, unit)),
+  createRule(`(${RANGE}) (?:pills?|each|ea)(?! (?:day|morning|evening|night|week))`, ([amount]) => createDose(amount)),
+  createRule(`(?:take|give|use|chew|insert|apply) (?:a|an|on) (${SOLID})`, ([unit]) => createDose('1', unit)),
+];

@@ -1,0 +1,53 @@
+import { EVERY_DAY, listWeekdays, type WeekdayMask } from '../../time/weekdays';
+import type { Dosage, Recurrence } from '../parsedDirections';
+import type { Clause } from './clauses';
+import { resolveDailyTiming } from './dailyTiming';
+import { filterPhrases, hasPhrase, type Phrase } from './phrase';
+
+const MAX_INTERVAL_DAY_COUNT = 365;
+
+export interface ResolvedClause extends Dosage {
+  recurrence: Recurrence;
+}
+
+function listDayIntervals(phrases: readonly Phrase[]): number[] {
+  const dayCounts = phrases.flatMap((phrase) => {
+    if (phrase.kind === 'dayInterval') return [phrase.dayCount];
+    if (phrase.kind === 'timesPerWeek') return [7];
+    return phrase.kind === 'minuteInterval' ? [Math.max(1, phrase.minutes.min / (24 * 60))] : [];
+  });
+  return [...new Set(dayCounts)];
+}
+
+function resolveRecurrence(phrases: readonly Phrase[], weekdayMask: WeekdayMask | null): Recurrence | null {
+  const dayCounts = listDayIntervals(phrases);
+  const weekdayCount = weekdayMask === null ? 1 : listWeekdays(weekdayMask, 0).length;
+  if (filterPhrases(phrases, 'timesPerWeek').some(({ count }) => count !== weekdayCount)) return null;
+  if (hasPhrase(phrases, 'monthly')) return dayCounts.length === 0 && weekdayMask === null ? { kind: 'monthly' } : null;
+  if (weekdayMask !== null) {
+    return weekdayMask !== 0 && dayCounts.every((count) => count === 1 || count === 7) ? { kind: 'weekdays' } : null;
+  }
+  const [dayCount = 1, ...otherDayCounts] = dayCounts;
+  const isValid = Number.isInteger(dayCount) && dayCount >= 1 && dayCount <= MAX_INTERVAL_DAY_COUNT;
+  return isValid && otherDayCounts.length === 0 ? { kind: 'interval', dayCount } : null;
+}
+
+export function getNamedWeekdays(phrases: readonly Phrase[]): WeekdayMask | null {
+  const masks = filterPhrases(phrases, 'weekdays').map(({ mask }) => mask);
+  return masks.length === 0 ? null : masks.reduce((union, mask) => union | mask);
+}
+
+/** `otherWeekdayMask` is what "all other days" refers to, or null when no weekday is named. */
+export function resolveClause({ dose, phrases }: Clause, otherWeekdayMask: WeekdayMask | null): ResolvedClause | null {
+  if (dose && (dose.amount.min !== dose.amount.max || dose.amount.min <= 0)) return null;
+  const isOtherWeekdays = hasPhrase(phrases, 'otherWeekdays');
+  const weekdayMask = isOtherWeekdays ? (otherWeekdayMask ?? 0) : getNamedWeekdays(phrases);
+  const hasRecurrence = weekdayMask !== null || listDayIntervals(phrases).length > 0 || hasPhrase(phrases, 'monthly');
+  // "In the evening before surgery" is one dose, not a daily one.
+  if (!hasRecurrence && hasPhrase(phrases, 'event')) return null;
+
+  const recurrence = resolveRecurrence(phrases, weekdayMask);
+  const timing = resolveDailyTiming(phrases, hasRecurrence);
+  if (!recurrence || !timing) return null;
+  return { quantity: dose?.amount.min ?? null, timing, weekdayMask: weekdayMask ?? EVERY_DAY, recurrence };
+}
