@@ -1,5 +1,5 @@
 import type { CatalogEntry, CatalogIndex } from '../../catalog/catalogMatch';
-import { splitWords, toSearchKey } from '../../catalog/searchKey';
+import { splitWords } from '../../catalog/searchKey';
 import type { NameField } from '../parsedLabel';
 import { isWithinOneEdit } from '../spelling';
 import { formatName, MANUFACTURER_PREFIXES, RELEASE_MARKERS, SALTS } from './nameWords';
@@ -10,6 +10,10 @@ export interface RecognizedName {
   value: string;
   match: NameField['match'];
   entry: CatalogEntry | null;
+}
+
+function toNameKey(name: string): string {
+  return splitWords(name).join('');
 }
 
 function removeManufacturer(words: string[]): string[] {
@@ -37,7 +41,7 @@ function listBaseNames(words: string[]): { base: string; qualifiers: string[] }[
 
 /** Makes characters that the recognizer confuses equal. */
 function foldLookalikes(text: string): string {
-  return toSearchKey(text).replace(/rn/g, 'm').replace(/[1l]/g, 'i').replace(/[0q]/g, 'o').replace(/5/g, 's');
+  return toNameKey(text).replace(/rn/g, 'm').replace(/[1l]/g, 'i').replace(/[0q]/g, 'o').replace(/5/g, 's');
 }
 
 function findOnly(entries: CatalogEntry[]): CatalogEntry | null {
@@ -51,14 +55,14 @@ function isAbbreviationOf(printedName: string, { name }: CatalogEntry): boolean 
 
 /** Returns a match only when it is the single candidate, because similar names are different drugs. */
 function findInexactMatch(base: string, catalogIndex: CatalogIndex): RecognizedName | null {
-  const key = toSearchKey(base);
+  const key = toNameKey(base);
   if (key.length < MIN_INEXACT_LENGTH) return null;
   const entries = catalogIndex.search(base.replace(/0/g, 'o').replace(/1/g, 'i').replace(/5/g, 's'));
   const abbreviatedEntries = entries.filter((entry) => isAbbreviationOf(base, entry));
   if (abbreviatedEntries.length > 0) {
     const entry = findOnly(abbreviatedEntries);
     if (!entry) return null;
-    const isCutOff = toSearchKey(entry.name).startsWith(key);
+    const isCutOff = toNameKey(entry.name).startsWith(key);
     return isCutOff
       ? { value: entry.name, match: 'completed', entry }
       : { value: formatName(base), match: 'exact', entry };
@@ -71,7 +75,7 @@ function findExactMatch(base: string, catalogIndex: CatalogIndex): RecognizedNam
   const entry = catalogIndex.findByName(base);
   return (
     entry && {
-      value: toSearchKey(entry.name) === toSearchKey(base) ? entry.name : formatName(base),
+      value: toNameKey(entry.name) === toNameKey(base) ? entry.name : formatName(base),
       match: 'exact',
       entry,
     }
