@@ -25,20 +25,20 @@ function moveSchedule(schedule: Schedule, from: LocalDateTime, to: LocalDateTime
   return { ...moved, endsAt: resolveEnd(moved, { from: to, usedDoseCount: countUsedDoses(schedule, from) }) };
 }
 
-/** Returns the position after the doses that are already logged from `boundary` on. */
+/** Returns the position from `boundary`, advanced by one dose for each that is already logged. */
 function findStopPosition(schedule: Schedule, boundary: LocalDateTime, records: readonly DoseRecord[]): LocalDateTime {
   const from = [schedule.startsAt, getAnchorDateTime(schedule)].reduce(getLaterDateTime, boundary);
   const upcomingDoses = listOccurrences(expandSchedule(schedule), from, schedule.slots.length * 2 + 1);
-  const lastLoggedIndex = upcomingDoses.findLastIndex(({ slotId, date }) =>
+  const loggedDoses = upcomingDoses.filter(({ slotId, date }) =>
     records.some((record) => record.slotId === slotId && record.date === date && record.status !== 'pending'),
   );
-  const lastLoggedDose = upcomingDoses[lastLoggedIndex];
-  if (lastLoggedDose === undefined) return from;
+  const lastUsedDose = upcomingDoses[loggedDoses.length - 1];
+  if (lastUsedDose === undefined) return from;
 
-  const nextDose = upcomingDoses[lastLoggedIndex + 1];
-  return nextDose?.date === lastLoggedDose.date
+  const nextDose = upcomingDoses[loggedDoses.length];
+  return nextDose?.date === lastUsedDose.date
     ? { date: nextDose.date, time: nextDose.time }
-    : getStartOfDate(addDays(lastLoggedDose.date, 1));
+    : getStartOfDate(addDays(lastUsedDose.date, 1));
 }
 
 function continueFrom(schedule: Schedule, stoppedAt: LocalDateTime, resumesAt: LocalDateTime): Schedule {

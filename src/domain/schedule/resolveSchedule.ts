@@ -51,18 +51,12 @@ export function resolveNewSchedule(
   return resolveFromAnchor(moveEmptyFirstDay(alignAnchor(input, startDate), startsAt), startsAt, todayBoundary.date);
 }
 
-function getOccurrenceId({ slotId, date }: Occurrence): string {
-  return getScheduledDoseId(slotId, date);
-}
-
-/** Counts the doses that were logged ahead of the edit and that the new schedule no longer has. */
+/** Counts the logged doses that the edit takes off the schedule, less those that it puts back. */
 function countDroppedLoggedDoses(input: ScheduleInput, { previous, countFrom, loggedDoseIds }: ScheduleEdit): number {
-  const upcomingIds = listOccurrences(expandPattern(input, null), countFrom, input.slots.length * 3).map(
-    getOccurrenceId,
-  );
-  return listRemainingCountedDoses(previous, countFrom)
-    .map(getOccurrenceId)
-    .filter((id) => loggedDoseIds.has(id) && !upcomingIds.includes(id)).length;
+  const countLogged = (occurrences: Occurrence[]): number =>
+    occurrences.filter(({ slotId, date }) => loggedDoseIds.has(getScheduledDoseId(slotId, date))).length;
+  const upcomingDoses = listOccurrences(expandPattern(input, null), countFrom, input.slots.length * 3);
+  return countLogged(listRemainingCountedDoses(previous, countFrom)) - countLogged(upcomingDoses);
 }
 
 export function resolveEditedSchedule(editedInput: ScheduleInput, edit: ScheduleEdit): Schedule {
