@@ -4,6 +4,7 @@ import { createMemoryFileStore } from '../dev/standIns/memoryFileStore';
 import { createNotificationSystem } from '../dev/standIns/notificationSystem';
 import { createSqlJsStorage } from '../dev/standIns/sqlJsStorage';
 import { createDatabase } from '../src/database/database';
+import { createFakeCatalog } from './fakes/catalog';
 import { createFakeDevice } from './fakes/device';
 import { createFailureInjector } from './fakes/failures';
 import { createDefaultResponses, createEmptyRecord, createFakeSystemServices } from './fakes/systemServices';
@@ -38,6 +39,7 @@ export function createTestServices({ now = DEFAULT_NOW, platform = 'ios', locale
   const { device, setForeground } = createFakeDevice({ locale, recorded, responses: allResponses });
 
   return {
+    catalog: createFakeCatalog(),
     clock,
     database: createDatabase(sqlStorage),
     device,

@@ -6,6 +6,10 @@ interface SqlInterceptors {
   beforeExecute: (sql: string) => Promise<void> | void;
 }
 
+export function isReadStatement(sql: string): boolean {
+  return /^\s*(SELECT|WITH)\b/i.test(sql);
+}
+
 export function isWriteStatement(sql: string): boolean {
   return /^\s*(INSERT|UPDATE|DELETE|REPLACE)\b/i.test(sql);
 }

@@ -1,4 +1,4 @@
-import initSqlJs, { type Database as SqlJsDatabase, type SqlJsStatic, type Statement } from 'sql.js';
+import initSqlJs, { type Database as SqlJsDatabase, type Statement } from 'sql.js';
 import type { SqlRow, SqlStorage, SqlValue } from '../../src/services/sqlStorage';
 
 const MAX_CACHED_STATEMENT_COUNT = 200;
@@ -80,7 +80,7 @@ export function createSqlJsStorage({ initialBytes = null, wasmUrl }: SqlJsStorag
 
   return {
     async open() {
-      const sqlJs: SqlJsStatic = await initSqlJs(wasmUrl === undefined ? {} : { locateFile: () => wasmUrl });
+      const sqlJs = await initSqlJs(wasmUrl === undefined ? {} : { locateFile: () => wasmUrl });
       closeFile();
       const file = wrapDatabase(new sqlJs.Database(closedBytes));
       openFile = file;

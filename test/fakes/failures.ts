@@ -1,4 +1,4 @@
-import { isWriteStatement } from '../../dev/standIns/interceptSqlStorage';
+import { isReadStatement, isWriteStatement } from '../../dev/standIns/interceptSqlStorage';
 
 /** Counts operations, and fails one of them on request. */
 function createCountdown(errorMessage) {
@@ -48,7 +48,7 @@ export function createFailureInjector() {
       beforeExecute(sql) {
         sqlStatements.countOperation();
         if (isWriteStatement(sql)) throwIfFailing('SQL write');
-        if (/^\s*(SELECT|WITH)\b/i.test(sql)) throwIfFailing('SQL read');
+        if (isReadStatement(sql)) throwIfFailing('SQL read');
       },
     },
     beforeFileOperation(operation) {

@@ -1,0 +1,19 @@
+import type { CoreServices } from '../src/services/services';
+import { loadSampleHousehold } from './sampleHousehold';
+
+interface Sample {
+  /** The text of its button in the control panel. */
+  label: string;
+  load: (services: CoreServices) => Promise<void>;
+}
+
+/** The data sets that the `sample` URL parameter names. Each is loaded into an empty database. */
+export const SAMPLES: Record<string, Sample> = {
+  reference: { label: 'Load sample household', load: loadSampleHousehold },
+};
+
+export function getSample(name: string): Sample {
+  const sample = new Map(Object.entries(SAMPLES)).get(name);
+  if (sample === undefined) throw new Error(`sample must be one of ${Object.keys(SAMPLES).join(', ')}, got "${name}"`);
+  return sample;
+}
