@@ -11,6 +11,8 @@ export interface ResolvedProduct extends ParsedProduct {
   components: (Component & ResolvedSubstance)[];
 }
 
+/** The hydrochloride, or a biosimilar's suffix, does not count as a second salt beside the plain ingredient. */
+const DEFAULT_SALT_PATTERN = /( hydrochloride|-[a-z]{4})$/;
 const EXTENDED_RELEASE_NAME = /\b(ER|XR|XL|SR|CR|LA|CD)\b/;
 
 /** Returns a key that is the same for any order of the ingredients. */
@@ -46,10 +48,17 @@ function getReleaseHours({ doseForm, quantity }: ResolvedProduct): number | null
   return getMarker(doseForm) === 'ER' && quantity?.unit === 'HR' ? quantity.amount : null;
 }
 
-/** The salt and the release duration appear only where they tell two products of one route apart. */
+/** A salt is named where it tells products of one route apart (metoprolol) or is the drug's usual name (ursodiol). */
+function isSaltNamed(product: ResolvedProduct, siblings: readonly ResolvedProduct[], displayName: string): boolean {
+  const preciseName = capitalize(getPreciseName(product));
+  const isOwnName = !preciseName.startsWith(displayName) && !preciseName.endsWith('ic acid');
+  const salts = new Set(siblings.map((sibling) => getPreciseName(sibling).replace(DEFAULT_SALT_PATTERN, '')));
+  return isOwnName || salts.size > 1 || preciseName.endsWith('mononitrate');
+}
+
 function formatProductName(product: ResolvedProduct, siblings: readonly ResolvedProduct[], entry: EntryNames): string {
-  const hasSeveralSalts = entry.isSingleGeneric && new Set(siblings.map(getPreciseName)).size > 1;
-  const name = hasSeveralSalts ? capitalize(getPreciseName(product)) : entry.displayName;
+  const hasSalt = entry.isSingleGeneric && isSaltNamed(product, siblings, entry.displayName);
+  const name = hasSalt ? capitalize(getPreciseName(product)) : entry.displayName;
   const marker = getMarker(product.doseForm);
   const isMarkerInName = marker === 'ER' ? EXTENDED_RELEASE_NAME.test(name) : name.split(' ').includes(marker);
   const hours = getReleaseHours(product);

@@ -29,6 +29,7 @@ const MARKER_PATTERNS: [RegExp, string][] = [
   [/Disintegrating/, 'ODT'],
   [/Chewable/, 'chewable'],
   [/Sublingual/, 'sublingual'],
+  [/Suppository/, 'suppository'],
 ];
 
 function findFirstMatch<Value>(patterns: readonly [RegExp, Value][], doseForm: string): Value | undefined {

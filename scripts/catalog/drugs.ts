@@ -12,7 +12,7 @@ export interface Drug extends Concept {
   products: ResolvedProduct[];
 }
 
-type ProductResolver = (product: ParsedProduct | null) => ResolvedProduct[];
+type ProductResolver = (product: ParsedProduct) => ResolvedProduct;
 
 const DAY_COUNT_PATTERN = / (\d+[ -]Day|21|28)( Pack)?$/i;
 const REFORMULATION_PATTERN = / Reformulated \w+ \d{4}$/;
@@ -21,31 +21,25 @@ export function toNameKey(name: string): string {
   return toIngredientKey(name.split(INGREDIENT_SEPARATOR));
 }
 
-/** The returned function gives one product, or none when the name or one of its substances is not understood. */
 function createProductResolver(concepts: readonly Concept[]): ProductResolver {
   const ingredientNames = concepts.filter(({ termType }) => termType === 'IN').map(({ name }) => name);
   const resolveSubstance = createIngredientResolver(ingredientNames);
-  return (product) => {
-    if (!product) return [];
-    const components = product.components.map((component) => {
-      const resolved = resolveSubstance(component.substance);
-      return resolved && { ...component, ...resolved };
-    });
-    return components.every((component) => component !== null) ? [{ ...product, components }] : [];
-  };
+  return (product) => ({
+    ...product,
+    components: product.components.map((component) => ({ ...component, ...resolveSubstance(component.substance) })),
+  });
 }
 
 function listPacks(concepts: readonly Concept[], resolveProduct: ProductResolver): Drug[] {
   return concepts.flatMap((concept) => {
     const pack = concept.termType === 'BPCK' ? parsePackName(concept.name) : null;
     if (!pack) return [];
-    const products = pack.products.flatMap(resolveProduct);
     return {
       ...concept,
       name: pack.name,
       shortName: pack.name.replace(DAY_COUNT_PATTERN, ''),
       isBrand: true,
-      products: products.length === pack.products.length ? products : [],
+      products: pack.products.map(resolveProduct),
     };
   });
 }
@@ -67,10 +61,12 @@ export function listDrugs(unsortedConcepts: readonly Concept[]): Drug[] {
 
   const products = concepts
     .filter(({ termType }) => termType === 'SCD' || termType === 'SBD')
-    .flatMap(({ name }) => resolveProduct(parseProductName(name)));
+    .flatMap(({ name }) => parseProductName(name) ?? [])
+    .map(resolveProduct);
   for (const product of products) {
     genericsByKey.get(toIngredientKey(listIngredients([product])))?.products.push(product);
     if (product.brandName !== null) brandsByKey.get(toNameKey(product.brandName))?.products.push(product);
   }
-  return [...drugs, ...listPacks(concepts, resolveProduct)];
+  const packs = listPacks(concepts, resolveProduct).filter(({ name }) => !brandsByKey.has(toNameKey(name)));
+  return [...drugs, ...packs];
 }

@@ -40,10 +40,8 @@ function listLeadingPhrases(text: string): string[] {
   );
 }
 
-/** Returns a function that maps a substance to one of `ingredientNames`, or to null when none fits. */
-export function createIngredientResolver(
-  ingredientNames: readonly string[],
-): (substance: string) => ResolvedSubstance | null {
+/** Returns a function that maps a substance to one of `ingredientNames`, or to itself when none fits. */
+export function createIngredientResolver(ingredientNames: readonly string[]): (substance: string) => ResolvedSubstance {
   const namesByKey = new Map(ingredientNames.map((name) => [name.toLowerCase(), name]));
 
   return (substance) => {
@@ -59,6 +57,6 @@ export function createIngredientResolver(
       baseKey.replace(/^(sodium|potassium|calcium) /, ''),
     ];
     const ingredient = candidates.map((candidate) => namesByKey.get(candidate)).find(Boolean);
-    return ingredient ? { ingredient, preciseName } : null;
+    return { ingredient: ingredient ?? preciseName, preciseName };
   };
 }

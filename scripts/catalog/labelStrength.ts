@@ -10,12 +10,15 @@ interface LabelUnit {
 const MAX_COMPONENT_COUNT = 4;
 const MAX_SINGLE_DOSE_VOLUME_ML = 5;
 const RXNORM_SIGNIFICANT_DIGITS = 3;
+const MAX_TWO_DIGIT_ERROR = 0.005;
 const VITAMIN_D_UNITS_PER_MG = 40_000;
 
 const VITAMIN_D = /^(chole|ergo)calciferol/;
 const LABELED_IN_MCG = /^(levothyroxine|liothyronine|vitamin B12|biotin|fentanyl|selenium|chromium)/;
 const LABELED_IN_MCG_BELOW_1_MG =
   /^(folic acid|misoprostol|linaclotide|digoxin|dofetilide|buprenorphine|vitamin K|(chole|ergo)calciferol)/;
+const NASAL_LABELED_IN_PERCENT = /^(oxymetazoline|phenylephrine|sodium chloride|xylometazoline)/;
+const SINGLE_DOSE_SPRAY = /^naloxone/;
 const LABELED_PER_15_ML = /^(lactulose|potassium chloride|hydrocodone bitartrate|bismuth|magnesium hydroxide)/;
 const LABELED_PER_1_ML =
   /^(alprazolam|aripiprazole|cannabidiol|(chole|ergo)calciferol|clobazam|cyclosporine|digoxin|enalapril|furosemide|haloperidol|lacosamide|levetiracetam|levothyroxine|lisinopril|lorazepam|oseltamivir|risperidone|sertraline|simethicone|sirolimus|vitamin B12)/;
@@ -50,6 +53,7 @@ function getMassUnit(product: ParsedProduct, milligrams: number): LabelUnit {
 
 function getLabelVolumeMl(product: ParsedProduct): number {
   const { doseForm, quantity } = product;
+  if (getRoute(doseForm) === 'nasal' && hasSubstance(product, SINGLE_DOSE_SPRAY)) return 0.1;
   if (getRoute(doseForm) === 'oral') {
     if (hasSubstance(product, LABELED_PER_1_ML)) return 1;
     return hasSubstance(product, LABELED_PER_15_ML) ? 15 : 5;
@@ -62,14 +66,17 @@ function getLabelVolumeMl(product: ParsedProduct): number {
 function getConcentrationUnit(product: ParsedProduct, { amount, unit }: Component): LabelUnit {
   const isLabeledInPercent =
     /Cream|Ointment|Mouthwash|Mucous|Gel/.test(product.doseForm) ||
-    ['topical', 'eye', 'ear', 'nasal'].includes(getRoute(product.doseForm));
+    ['topical', 'eye', 'ear'].includes(getRoute(product.doseForm)) ||
+    (getRoute(product.doseForm) === 'nasal' && hasSubstance(product, NASAL_LABELED_IN_PERCENT));
   if (unit === 'MG/ML' && isLabeledInPercent) return { factor: 0.1, suffix: '%' };
   const volumeMl = getLabelVolumeMl(product);
   const numerator = unit === 'MG/ML' ? getMassUnit(product, amount * volumeMl) : { factor: 1, suffix: ' mEq' };
   return divideBy(numerator, volumeMl, volumeMl === 1 ? 'mL' : `${volumeMl} mL`);
 }
 
-function getReleaseRateUnit(product: ParsedProduct): LabelUnit {
+function getReleaseRateUnit(product: ParsedProduct): LabelUnit | undefined {
+  // These are labeled with their total content, which the name does not give.
+  if (/Intrauterine|Implant/.test(product.doseForm)) return undefined;
   if (hasSubstance(product, /^(fentanyl|buprenorphine)/)) return divideBy(MCG, 1, 'hr');
   if (hasSubstance(product, /^scopolamine/)) return divideBy(MG, 72, '3 days');
   const { quantity } = product;
@@ -103,17 +110,26 @@ function roundNoise(value: number): number {
   return Number(value.toPrecision(10));
 }
 
+function roundToDigits(value: number, digitCount: number): number {
+  return Number(value.toPrecision(digitCount));
+}
+
 /**
  * RxNorm divides a label's amount by its volume or duration and rounds to three digits (20 mEq/15 mL is 1.33 MEQ/ML).
- * Returns the shortest number that gives `amount` again under that rounding. A change of prefix alone is exact.
+ * Returns the roundest number within that rounding error. A change of unit prefix alone is exact.
  */
 function convertAmount(amount: number, factor: number): number {
   const exactValue = roundNoise(amount * factor);
   if (Number.isInteger(roundNoise(Math.log10(factor)))) return exactValue;
-  const candidates = [1, 2, 3].map((digitCount) => Number(exactValue.toPrecision(digitCount)));
-  const isSource = (value: number): boolean =>
-    Number(roundNoise(value / factor).toPrecision(RXNORM_SIGNIFICANT_DIGITS)) === amount;
-  return candidates.find(isSource) ?? exactValue;
+  // Some concentrations have only two digits: 10 mg/15 mL is 0.67 MG/ML.
+  const roundestValue = roundToDigits(exactValue, 1);
+  if (roundNoise(Math.abs(exactValue / roundestValue - 1)) <= MAX_TWO_DIGIT_ERROR) return roundestValue;
+
+  const lastDigitValue = 10 ** (Math.floor(Math.log10(amount)) + 1 - RXNORM_SIGNIFICANT_DIGITS);
+  const maxError = roundNoise((lastDigitValue / 2) * factor);
+  const multipleOfFive = roundToDigits(exactValue * 2, 2) / 2;
+  const candidates = [roundToDigits(exactValue, 2), multipleOfFive, roundToDigits(exactValue, 3)];
+  return candidates.find((value) => roundNoise(Math.abs(value - exactValue)) <= maxError) ?? exactValue;
 }
 
 function formatVitaminDUnits({ components: [component, ...others] }: ParsedProduct): string {

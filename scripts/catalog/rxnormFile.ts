@@ -28,7 +28,7 @@ export function parseConcepts(text: string): Concept[] {
   const conceptsByRxcui = new Map<string, Concept>();
   for (const [lineIndex, line] of text.split(/\r\n?|\n/).entries()) {
     if (line.trim() === '') continue;
-    const fields = splitRow(line.trim(), lineIndex + 1);
+    const fields = splitRow(line.trim().replace(/\s+/g, ' '), lineIndex + 1);
     const termType = TERM_TYPES.find((candidate) => candidate === fields[COLUMNS.termType]);
     if (!termType || fields[COLUMNS.source] !== 'RXNORM' || fields[COLUMNS.suppress] !== 'N') continue;
     const rxcui = fields[COLUMNS.rxcui] ?? '';

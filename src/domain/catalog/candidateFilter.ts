@@ -3,8 +3,8 @@ import type { TermTable } from './termTable';
 /** Returns up to `limit` terms that may be spelled like `key`, most promising first. */
 export type CandidateFilter = (key: string, limit: number) => number[];
 
-/** Longer names are chemicals and vaccines, which nobody types in full. */
-const MAX_KEY_LENGTH = 36;
+/** Longer names are chemicals, vaccines and rare combinations, and indexing them would double the build time. */
+const MAX_KEY_LENGTH = { common: 48, uncommon: 22 };
 /** In shared letter pairs. */
 const COMMON_NAME_BONUS = 1;
 const LENGTH_DIFFERENCE_PENALTY = 0.35;
@@ -40,10 +40,10 @@ function listPairs(key: string): number[] {
   return pairs;
 }
 
-function indexPairs(keys: readonly string[]): number[][] {
+function indexPairs({ keys, commonCount }: TermTable): number[][] {
   const termsByPair = Array.from({ length: CLASS_COUNT * CLASS_COUNT }, (): number[] => []);
   keys.forEach((key, term) => {
-    if (key.length > MAX_KEY_LENGTH) return;
+    if (key.length > (term < commonCount ? MAX_KEY_LENGTH.common : MAX_KEY_LENGTH.uncommon)) return;
     const pairs = listPairs(key);
     for (let index = 0; index < pairs.length; index++) {
       const terms = termsByPair[pairs[index] ?? 0] ?? [];
@@ -54,8 +54,9 @@ function indexPairs(keys: readonly string[]): number[][] {
 }
 
 /** Builds an inverted index of letter pairs. The loops are indexed because iterators are slow without a JIT. */
-export function createCandidateFilter({ keys, commonCount }: TermTable): CandidateFilter {
-  const termsByPair = indexPairs(keys);
+export function createCandidateFilter(table: TermTable): CandidateFilter {
+  const { keys, commonCount } = table;
+  const termsByPair = indexPairs(table);
 
   return (key, limit) => {
     const pairs = new Set(listPairs(key));

@@ -8,8 +8,8 @@ import { createSpellingCorrector, type SpellingCorrector } from './spellingCorre
 import { createTermTable } from './termTable';
 
 const MAX_RESULT_COUNT = 20;
-/** Longer than any name in RxNorm's prescribable content. */
-const MAX_NAME_LENGTH = 1000;
+/** The longest names in RxNorm, which list the antigens of a vaccine, have over 2,000 characters. */
+const MAX_NAME_LENGTH = 4000;
 /** A longer query is matched only as an exact name. */
 const MAX_QUERY_LENGTH = 100;
 
@@ -29,22 +29,27 @@ export function createCatalogIndex(asset: unknown): CatalogIndex {
     return corrector(words.join(''));
   }
 
-  /** Names can differ in punctuation alone, so a term that is literally `text` comes first. */
+  /** A name can equal another's alias, or differ from it in punctuation alone, so the literal name comes first. */
   function findName(text: string): number[] {
     if (text.length > MAX_NAME_LENGTH) return [];
     const terms = findExact(splitWords(text));
     const literalText = text.trim().toLowerCase();
-    return [...terms.filter((term) => table.texts[term]?.toLowerCase() === literalText), ...terms];
+    return [...terms.filter((term) => table.records[term]?.name.toLowerCase() === literalText), ...terms];
   }
 
   function findTerms(query: string): FoundTerms {
     const variants = listQueryVariants(splitWords(query));
+    // An exact name plus qualifiers wins over a literal prefix: "metformin er" is not metformin / ertugliflozin.
+    const exactWords = variants.find((words) => findExact(words).length > 0);
+    if (exactWords) {
+      const partial = [variants[0] ?? [], exactWords].flatMap((words) => findPartial(words, MAX_RESULT_COUNT));
+      return { direct: [...findExact(exactWords), ...partial], corrected: [] };
+    }
     for (const words of variants) {
-      const exact = findExact(words);
-      const direct = [...exact, ...findPartial(words, MAX_RESULT_COUNT)];
+      const direct = findPartial(words, MAX_RESULT_COUNT);
       if (direct.length === 0) continue;
       // A misspelling of a common name can happen to start a rare one.
-      const isDoubtful = exact.length === 0 && direct.every((term) => term >= table.commonCount);
+      const isDoubtful = direct.every((term) => term >= table.commonCount);
       return { direct, corrected: isDoubtful ? findCorrections(words) : [] };
     }
     const nameWords = variants[variants.length - 1] ?? [];

@@ -6,7 +6,7 @@ const ABBREVIATIONS = new Map([
   ['vit', 'vitamin'],
 ]);
 
-/** Words that people copy from a package along with the name: units, forms, release markers, salts and audiences. */
+/** Words that people copy from a package along with the name: units, forms, release markers and audiences. */
 const QUALIFIERS = new Set(
   [
     'mg mcg ug g gm ml meq iu unit units hr hour day',
@@ -14,15 +14,19 @@ const QUALIFIERS = new Set(
     'liquid solution suspension syrup drops cream ointment gel patch spray inhaler hfa injection pen',
     'oral topical nasal eye ear ophthalmic',
     'er xr xl sr cr la cd dr ec ir odt extended delayed release extra maximum strength',
-    'hcl hydrochloride hbr sodium potassium calcium sulfate succinate tartrate besylate maleate bitartrate',
     'baby infant infants child children childrens kids junior adult generic and with plus for',
   ]
     .join(' ')
     .split(' '),
 );
 
-function isQualifier(word: string): boolean {
-  return QUALIFIERS.has(word) || /^\d+$/.test(word);
+/** These qualify a name that they follow ("losartan potassium"), but at the start they are the name. */
+const SALTS = new Set(
+  'hcl hydrochloride hbr sodium potassium calcium sulfate succinate tartrate besylate maleate bitartrate'.split(' '),
+);
+
+function isQualifier(word: string, index: number): boolean {
+  return QUALIFIERS.has(word) || (index > 0 && SALTS.has(word)) || /^\d+$/.test(word);
 }
 
 /**
@@ -32,10 +36,10 @@ function isQualifier(word: string): boolean {
 export function listQueryVariants(typedWords: readonly string[]): string[][] {
   const words = typedWords.flatMap((word) => (ABBREVIATIONS.get(word) ?? word).match(/[a-z]+|\d+/g) ?? []);
   const variants = [[...typedWords], words];
-  for (let count = words.length - 1; count > 0 && isQualifier(words[count] ?? ''); count--) {
+  for (let count = words.length - 1; count > 0 && isQualifier(words[count] ?? '', count); count--) {
     variants.push(words.slice(0, count));
   }
-  variants.push(words.filter((word) => !isQualifier(word)));
+  variants.push(words.filter((word, index) => !isQualifier(word, index)));
   const phrases = new Set(variants.map((variant) => variant.join(' ')));
   return [...phrases].filter((phrase) => phrase !== '').map((phrase) => phrase.split(' '));
 }
