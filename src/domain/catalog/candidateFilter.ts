@@ -1,7 +1,7 @@
 import type { TermTable } from './termTable';
 
 /** Returns up to `limit` terms that may be spelled like `key`, most promising first. */
-export type CandidateFilter = (key: string, limit: number) => number[];
+type CandidateFilter = (key: string, limit: number) => number[];
 
 /** Longer names are chemicals, vaccines and rare combinations, and indexing them would double the build time. */
 const MAX_KEY_LENGTH = { common: 48, uncommon: 22 };

@@ -5,7 +5,7 @@ import { decodeProducts } from './productEncoding';
 
 export const INGREDIENT_SEPARATOR = ' / ';
 
-export function getDisplayName(record: CatalogRecord): string {
+function getDisplayName(record: CatalogRecord): string {
   return capitalize(record.labelName ?? record.name);
 }
 

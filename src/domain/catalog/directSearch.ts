@@ -3,7 +3,7 @@ import { createLineSearch } from './lineSearch';
 import type { TermTable } from './termTable';
 
 /** Searches that need no spelling correction. Both take normalized words and return term indexes, best first. */
-export interface DirectSearch {
+interface DirectSearch {
   /** Finds the terms that equal the words, ignoring spaces and the order of a combination's ingredients. */
   findExact: (words: readonly string[]) => number[];
   /** Finds the terms that start with the words, or in which each of the words starts a word. */

@@ -1,5 +1,5 @@
 /** Returns the indexes of the first `limit` lines that contain `text` and that `isAccepted` accepts. */
-export type LineSearch = (text: string, limit: number, isAccepted?: (lineIndex: number) => boolean) => number[];
+type LineSearch = (text: string, limit: number, isAccepted?: (lineIndex: number) => boolean) => number[];
 
 /**
  * Searches all `lines` as one string, because one native `indexOf` is far faster than a loop without a JIT.
