@@ -1,26 +1,24 @@
-import { readDoses } from '../../database/readDoses';
-import type { Dose } from '../../domain/dose/dose';
+import { listDoses } from '../../domain/dose/listDoses';
 import { COVERAGE_IDENTIFIER } from '../../domain/reminder/createRequests';
 import { getPayloadDate, listCheckedDoses, matchPayloadDoses, parsePayload } from '../../domain/reminder/payload';
-import type { CalendarDate } from '../../domain/time/calendarDate';
-import type { DeliveredNotification } from '../../services/notificationScheduler';
-import type { CoreServices } from '../../services/services';
+import { addDays } from '../../domain/time/calendarDate';
+import { toCalendarDate } from '../../domain/time/instant';
+import type { DeliveredNotification, NotificationScheduler } from '../../services/notificationScheduler';
 import type { ReminderData } from './readReminderData';
 
-/** Removes delivered notifications that are no longer true, or that show names which are now hidden. */
+/**
+ * Removes delivered notifications that are no longer true or that show names which are now hidden. A reminder from
+ * before yesterday goes too, so that nobody takes an old dose because of it; Today still lists that dose.
+ */
 export async function dismissStaleNotifications(
-  { database, notifications }: CoreServices,
-  { settings, spentNotices }: ReminderData,
+  notifications: NotificationScheduler,
+  data: ReminderData,
 ): Promise<void> {
-  const dosesByDate = new Map<CalendarDate, Dose[]>();
+  const { settings, spentNotices, slotVersions, records, now } = data;
+  const today = toCalendarDate(now);
+  const recentDoses = listDoses(slotVersions, records, { from: addDays(today, -1), to: addDays(today, 1) });
 
-  async function readDayDoses(date: CalendarDate): Promise<Dose[]> {
-    const doses = dosesByDate.get(date) ?? (await database.read((sql) => readDoses(sql, { from: date, to: date })));
-    dosesByDate.set(date, doses);
-    return doses;
-  }
-
-  async function isStale(notification: DeliveredNotification): Promise<boolean> {
+  function isStale(notification: DeliveredNotification): boolean {
     const payload = parsePayload(notification.payload);
     if (payload.kind === 'message') return notification.identifier === COVERAGE_IDENTIFIER;
     if (payload.hasNames && settings.areNamesHidden) return true;
@@ -28,12 +26,11 @@ export async function dismissStaleNotifications(
       return !payload.medicationIds.every((id) => spentNotices.some(({ medicationId }) => medicationId === id));
     }
     const date = getPayloadDate(payload, notification.deliveredAt);
-    const doses = await readDayDoses(date);
-    if (payload.kind === 'check') return listCheckedDoses(payload, date, doses).length === 0;
-    return matchPayloadDoses(payload, date, doses).current.length < payload.slots.length;
+    if (payload.kind === 'check') return listCheckedDoses(payload, date, recentDoses).length === 0;
+    return matchPayloadDoses(payload, date, recentDoses).current.length < payload.slots.length;
   }
 
-  for (const notification of await notifications.listDelivered()) {
-    if (await isStale(notification)) await notifications.dismiss(notification.identifier);
+  for (const { identifier } of (await notifications.listDelivered()).filter(isStale)) {
+    await notifications.dismiss(identifier);
   }
 }

@@ -73,7 +73,8 @@ async function applyResponse(services: CoreServices, response: NotificationRespo
   if (payload.kind === 'supply') return { kind: 'supply', medicationIds: payload.medicationIds };
 
   const date = getPayloadDate(payload, response.deliveredAt);
-  const dayDoses = await services.database.read((sql) => readDoses(sql, { from: date, to: date }));
+  const scope = payload.kind === 'doses' ? { personId: payload.personId } : {};
+  const dayDoses = await services.database.read((sql) => readDoses(sql, { from: date, to: date }, scope));
   const displayedToday = await services.database.read((sql) => readDisplayedToday(sql, services.clock.getNow()));
   const createFocus = (doses: readonly Dose[], shouldAskWhen: boolean): DoseFocus => ({
     date: doses.length === 0 ? displayedToday : getDisplayDate({ date, time: payload.time }),

@@ -55,7 +55,7 @@ async function planAndApply(
     ({ remindAt }) => isDeliverable && !errors.has(getSupplyIdentifier(remindAt)),
   );
   await storeNotices(services, data, scheduledNotices);
-  await dismissStaleNotifications(services, data);
+  await dismissStaleNotifications(notifications, data);
   if (errors.size > 0) throw new Error(`${errors.size} scheduling calls were rejected`, { cause: errors });
 }
 

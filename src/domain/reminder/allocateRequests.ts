@@ -1,10 +1,13 @@
 import type { ClockTime } from '../time/clockTime';
-import { hasWeekday, listWeekdays, type WeekdayMask } from '../time/weekdays';
+import { EVERY_DAY, hasWeekday, listWeekdays, type WeekdayMask } from '../time/weekdays';
 import { groupBy } from './collections';
 import { countReminders, type DoseReminder, type ReminderGroup } from './groupReminders';
 
 /** A group is named in full when it needs at most this many requests for each firing in the coming week. */
 const MAX_REQUESTS_PER_FIRING = 2;
+
+const WEEKDAYS_BY_MASK = Array.from({ length: EVERY_DAY + 1 }, (_, mask) => listWeekdays(mask, 0));
+const getWeekdays = (mask: WeekdayMask): number[] => WEEKDAYS_BY_MASK[mask] ?? [];
 
 /** The requests at one clock time. Doses outside `namedGroups` and `namedWeekdays` share one check repeat. */
 interface TimeAllocation {
@@ -31,13 +34,13 @@ export interface Allocation {
 
 function listCheckWeekdays({ otherGroups, namedWeekdays }: TimeAllocation): (number | null)[] {
   const mask = otherGroups.reduce((union, group) => union | group.weekdayMask, 0) & ~namedWeekdays;
-  const weekdays = listWeekdays(mask, 0);
+  const weekdays = getWeekdays(mask);
   // A daily repeat cannot skip the weekdays that are named.
   return weekdays.length > 1 && namedWeekdays === 0 ? [null] : weekdays;
 }
 
 function listNamedReminders({ namedGroups, otherGroups, namedWeekdays }: TimeAllocation): DoseReminder[] {
-  const weekdays = listWeekdays(namedWeekdays, 0);
+  const weekdays = getWeekdays(namedWeekdays);
   return [
     ...namedGroups.flatMap((group) => group.reminders),
     ...otherGroups.flatMap((group) => weekdays.flatMap((weekday) => group.remindersByWeekday.get(weekday) ?? [])),
@@ -52,7 +55,11 @@ function listChecks(allocation: TimeAllocation): CheckReminder[] {
 }
 
 function countRequests(allocation: TimeAllocation): number {
-  return listNamedReminders(allocation).length + listCheckWeekdays(allocation).length;
+  let count = countReminders(allocation.namedGroups) + listCheckWeekdays(allocation).length;
+  for (const weekday of getWeekdays(allocation.namedWeekdays)) {
+    for (const group of allocation.otherGroups) count += group.remindersByWeekday.get(weekday)?.length ?? 0;
+  }
+  return count;
 }
 
 const getRequestsPerFiring = (group: ReminderGroup): number => group.reminders.length / group.firingCountInWeek;
@@ -92,12 +99,13 @@ export function allocateRequests(groups: readonly ReminderGroup[], requestBudget
     }));
   }
 
-  const soonestDoses = [...allocations.values()]
-    .flatMap(({ otherGroups }) => otherGroups.flatMap((group) => [...group.remindersByWeekday]))
-    .map(([weekday, [{ doses }]]) => ({ weekday, dose: doses[0] }))
-    .sort((first, second) => first.dose.scheduledAt - second.dose.scheduledAt);
-  for (const { weekday, dose } of soonestDoses) {
-    changeIfAffordable(dose.time, ({ namedWeekdays }) => ({ namedWeekdays: namedWeekdays | (1 << weekday) }));
+  const soonestReminders = [...allocations.values()]
+    .flatMap(({ otherGroups }) => otherGroups.flatMap((group) => [...group.remindersByWeekday.values()]))
+    .map((reminders) => reminders[0])
+    .sort((first, second) => first.doses[0].scheduledAt - second.doses[0].scheduledAt);
+  for (const { weekday, doses } of soonestReminders) {
+    if (freeCount === 0) break;
+    changeIfAffordable(doses[0].time, ({ namedWeekdays }) => ({ namedWeekdays: namedWeekdays | (1 << weekday) }));
   }
 
   return {

@@ -27,12 +27,23 @@ export interface ReminderGroup {
   firingCountInWeek: number;
 }
 
+/** Returns a request for each date of `upcoming`, which is in chronological order. */
+function listFirings(frequency: Frequency, upcoming: readonly UpcomingDose[]): DoseReminder[] {
+  const firings: DoseReminder[] = [];
+  let lastFiring: DoseReminder | undefined;
+  for (const { dose, weekday } of upcoming) {
+    if (lastFiring?.doses[0].date === dose.date) {
+      lastFiring.doses.push(dose);
+    } else {
+      lastFiring = { frequency, weekday, doses: [dose] };
+      firings.push(lastFiring);
+    }
+  }
+  return firings;
+}
+
 function createGroup(frequency: Frequency, upcoming: UpcomingDose[], now: Instant): ReminderGroup[] {
-  const firings = [...groupBy(upcoming, ({ dose }) => dose.date).values()].map(([first, ...others]): DoseReminder => ({
-    frequency: frequency === 'once' ? 'once' : 'weekly',
-    weekday: first.weekday,
-    doses: [first.dose, ...others.map(({ dose }) => dose)],
-  }));
+  const firings = listFirings(frequency === 'once' ? 'once' : 'weekly', upcoming);
   const [firstFiring] = firings;
   if (firstFiring === undefined) return [];
   const [{ personId, time, scheduledAt }] = firstFiring.doses;
@@ -64,8 +75,11 @@ interface Groupings {
  */
 export function groupReminders(upcomingDoses: readonly UpcomingDose[], now: Instant): Groupings {
   const groupings: Groupings = { merged: [], compact: [] };
+  const dosesByPersonAndTime = [...groupBy(upcomingDoses, ({ dose }) => dose.personId).values()].flatMap(
+    (personDoses) => [...groupBy(personDoses, ({ dose }) => dose.time).values()],
+  );
 
-  for (const upcoming of groupBy(upcomingDoses, ({ dose }) => dose.personId + dose.time).values()) {
+  for (const upcoming of dosesByPersonAndTime) {
     const oneShots = upcoming.filter(({ frequency }) => frequency === 'once');
     const dailyRepeats = upcoming.filter(({ frequency }) => frequency === 'daily');
     const weeklyRepeats = upcoming.filter(({ frequency }) => frequency === 'weekly');

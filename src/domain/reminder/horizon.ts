@@ -8,11 +8,14 @@ import { EVERY_DAY, hasWeekday, type WeekdayMask } from '../time/weekdays';
 import { groupBy } from './collections';
 import type { Repeats } from './repeats';
 
+/** A weekday that is not skipped has a dose in one of two consecutive weeks, or never. */
+const SEARCH_DAY_COUNT = 14;
+
 /** Returns the version's first dose later than `after` that is not on a weekday in `skippedWeekdays`. */
 function findDoseAfter(version: SlotVersion, after: CalendarDate, skippedWeekdays: WeekdayMask = 0): Dose[] {
   const findNextDay = createNextDayFinder(version.recurrence);
   const firstDay = findNextDay(Math.max(toEpochDay(after) + 1, toEpochDay(version.validFrom)));
-  for (let epochDay = firstDay; epochDay < firstDay + 7; epochDay = findNextDay(epochDay + 1)) {
+  for (let epochDay = firstDay; epochDay < firstDay + SEARCH_DAY_COUNT; epochDay = findNextDay(epochDay + 1)) {
     if (hasWeekday(skippedWeekdays, getEpochDayWeekday(epochDay))) continue;
     const date = fromEpochDay(epochDay);
     return listDoses([version], [], { from: date, to: date });

@@ -40,6 +40,7 @@ export function createDoseContent(
   const personName = personNames?.get(personId);
   const payload: Payload = {
     kind: 'doses',
+    personId,
     date: kind === 'repeat' ? null : date,
     time,
     slots: doses.map((dose) => ({ slotId: dose.slotId ?? '', fingerprint: getDoseFingerprint(dose) })),

@@ -12,6 +12,7 @@ export const dateSchema = z.custom<CalendarDate>(isCalendarDate);
 const payloadSchema = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('doses'),
+    personId: z.string(),
     /** Null for a repeat, whose date follows from its delivery. */
     date: dateSchema.nullable(),
     time: timeSchema,
@@ -45,8 +46,8 @@ export function parsePayload(text: string): Payload {
 }
 
 /** Returns a 32-bit hash of what a notification says about a dose, so that a response can detect a later edit. */
-export function getDoseFingerprint({ personId, name, strength, quantity, unit }: DoseFacts): number {
-  const text = `${personId}|${name}|${strength}|${quantity}|${unit}`;
+export function getDoseFingerprint({ name, strength, quantity, unit }: DoseFacts): number {
+  const text = `${name}|${strength}|${quantity}|${unit}`;
   let hash = 0;
   for (let index = 0; index < text.length; index += 1) hash = (hash * 31 + text.charCodeAt(index)) | 0;
   return hash;

@@ -28,12 +28,22 @@ export function getHorizonEnd(now: Instant): CalendarDate {
   return addDays(toCalendarDate(now), 7 * HORIZON_WEEK_COUNT);
 }
 
-/** Returns the weekdays of a recurrence that is the same every week, else 0. */
+/** Returns the weekdays on which `recurrence` has a dose in every week. */
 function getWeeklyMask(recurrence: Recurrence): WeekdayMask {
-  if (recurrence.kind === 'weekdays') return recurrence.weekdayMask;
-  if (recurrence.kind !== 'interval') return 0;
-  if (recurrence.intervalDayCount === 1) return EVERY_DAY;
-  return recurrence.intervalDayCount === 7 ? createWeekdayMask([getWeekday(recurrence.anchorDate)]) : 0;
+  switch (recurrence.kind) {
+    case 'weekdays':
+      return recurrence.weekdayMask;
+    case 'interval':
+      if (recurrence.intervalDayCount === 1) return EVERY_DAY;
+      return recurrence.intervalDayCount === 7 ? createWeekdayMask([getWeekday(recurrence.anchorDate)]) : 0;
+    case 'cycle': {
+      const { anchorDate, onDayCount, offDayCount } = recurrence;
+      if ((onDayCount + offDayCount) % 7 !== 0 || offDayCount >= 7) return 0;
+      return createWeekdayMask(listWeekdays(EVERY_DAY, getWeekday(anchorDate)).slice(0, 7 - offDayCount));
+    }
+    case 'monthly':
+      return 0;
+  }
 }
 
 function matchesVersion(dose: Dose, { time, name, strength, quantity, unit }: SlotVersion): boolean {
@@ -61,7 +71,7 @@ export function findRepeats(slotVersions: readonly SlotVersion[], futureDoses: r
   }));
   const itemsBySlotId = groupBy(items, ({ dose }) => dose.slotId);
   const masks = new Map<SlotVersion, WeekdayMask>();
-  const laterFirings = new Set<UpcomingDose>();
+  const firstFirings = new Set<UpcomingDose>();
 
   for (const version of slotVersions) {
     const weeklyMask = getWeeklyMask(version.recurrence);
@@ -71,15 +81,16 @@ export function findRepeats(slotVersions: readonly SlotVersion[], futureDoses: r
     const firesToday = toInstant({ date: today, time: version.time }) > now;
     const isComplete = (weekday: number): boolean =>
       matchesByWeekday.get(weekday)?.length === HORIZON_WEEK_COUNT + Number(firesToday && weekday === todayWeekday);
-    const mask = createWeekdayMask(listWeekdays(weeklyMask, 0).filter(isComplete));
+    const repeatWeekdays = listWeekdays(weeklyMask, 0).filter(isComplete);
+    const mask = createWeekdayMask(repeatWeekdays);
     masks.set(version, mask);
 
-    for (const [weekday, [first, ...others]] of matchesByWeekday) {
-      if (!hasWeekday(mask, weekday)) continue;
-      first.frequency = mask === EVERY_DAY ? 'daily' : 'weekly';
-      first.dose = { ...first.dose, time: version.time };
-      for (const other of others) laterFirings.add(other);
+    const repeatDoses = matches.filter(({ weekday }) => hasWeekday(mask, weekday));
+    for (const item of repeatDoses) item.frequency = mask === EVERY_DAY ? 'daily' : 'weekly';
+    for (const item of repeatDoses.slice(0, repeatWeekdays.length)) {
+      if (item.dose.time !== version.time) item.dose = { ...item.dose, time: version.time };
+      firstFirings.add(item);
     }
   }
-  return { upcomingDoses: items.filter((item) => !laterFirings.has(item)), masks };
+  return { upcomingDoses: items.filter((item) => item.frequency === 'once' || firstFirings.has(item)), masks };
 }
