@@ -75,7 +75,7 @@ function getStopKind(
   date: CalendarDate,
   isLast: boolean,
 ): DoseChangeKind {
-  if (pause !== null && pause.startDate <= date) return 'paused';
+  if (pause !== null && pause.startDate <= date && date < (pause.resumption?.date ?? '9999-12-31')) return 'paused';
   return isLast && markedPastOn === null && schedule.pattern.kind === 'asNeeded' ? 'madeAsNeeded' : 'stopped';
 }
 

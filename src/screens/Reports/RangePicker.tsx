@@ -30,7 +30,7 @@ export function RangePicker({ value, today, onChange }: RangePickerProps): React
   const error = getRangeError(range) ?? undefined;
   return (
     <>
-      <SegmentedControl
+      <SegmentedControl<number | 'custom'>
         label="Days to report"
         options={OPTIONS}
         value={typeof value === 'number' ? value : 'custom'}

@@ -11,23 +11,23 @@ import {
   type OutcomeCounts,
 } from '../adherence';
 import type { Report } from '../report';
-import { markup, renderUserText, type Markup } from './markup';
+import { markup, renderTitle, type Markup } from './markup';
 import { chunkByLineCount, estimateLineCount, renderHeaderRow, renderHeading, renderTables, type Row } from './table';
 
 const OUTCOMES: Outcome[] = [...SCHEDULED_OUTCOMES, 'asNeeded'];
-const NAME_WIDTH = 26;
+const NAME_WIDTH = 27;
 const HEADER_ROW = renderHeaderRow([
   { label: 'Medication', widthPercent: NAME_WIDTH },
-  { label: 'Adherence', widthPercent: 18 },
+  { label: 'Adherence', widthPercent: 20 },
   ...OUTCOMES.map((outcome) => ({
     label: OUTCOME_LABELS[outcome],
-    widthPercent: outcome === 'notLogged' || outcome === 'asNeeded' ? 11 : 8.5,
+    widthPercent: outcome === 'notLogged' || outcome === 'asNeeded' ? 10.5 : 8,
     isNumeric: true,
   })),
 ]);
 const MAX_LINE_COUNT = 28;
 
-function renderRow(name: string, counts: OutcomeCounts): Row {
+function renderRow(title: { name: string; strength: string }, counts: OutcomeCounts): Row {
   const adherence = getAdherence(counts);
   const figure =
     adherence === null
@@ -39,8 +39,8 @@ function renderRow(name: string, counts: OutcomeCounts): Row {
       : markup`<td class="number" data-label="${OUTCOME_LABELS[outcome]}">${counts[outcome]}</td>`,
   );
   return {
-    content: markup`<tr><td class="name"><b>${renderUserText(name)}</b></td><td class="figure">${figure}</td>${cells}</tr>`,
-    lineCount: estimateLineCount(name, NAME_WIDTH),
+    content: markup`<tr><td class="name">${renderTitle(title)}</td><td class="figure">${figure}</td>${cells}</tr>`,
+    lineCount: estimateLineCount(formatMedicationTitle(title), NAME_WIDTH),
   };
 }
 
@@ -51,8 +51,8 @@ export function renderAdherence({ medications, doses }: Report, subject: Markup)
     if (medicationDoses === undefined) return [];
     // The row spans every strength that the range had, so it names one only when there was no other.
     const titles = new Set(medicationDoses.map(({ dose }) => `${dose.name}\n${dose.strength}`));
-    const name = titles.size === 1 ? formatMedicationTitle(medicationDoses[0].dose) : medication.name;
-    return renderRow(name, countOutcomes(medicationDoses));
+    const title = titles.size === 1 ? medicationDoses[0].dose : { name: medication.name, strength: '' };
+    return renderRow(title, countOutcomes(medicationDoses));
   });
 
   const adherence = getAdherence(countOutcomes(doses));

@@ -11,6 +11,8 @@ import { chunkByLineCount, estimateLineCount, renderHeading, renderTables, type 
 const MAX_COLUMN_COUNT = 31;
 const MAX_LINE_COUNT = 28;
 const NAME_WIDTH = 20;
+/** The name and time columns together, in percent of the page. */
+const LABEL_WIDTH = 28.5;
 
 /** Each outcome has its own character, so the grid needs no color. */
 const SYMBOLS: Record<ScheduledOutcome, Markup> = {
@@ -24,7 +26,7 @@ const EMPTY_CELL = markup`<td></td>`;
 const TAKEN_CELL = markup`<td>${SYMBOLS.taken}</td>`;
 const LEGEND = markup`<p class="legend">${SCHEDULED_OUTCOMES.map(
   (outcome) => markup`<span>${SYMBOLS[outcome]} ${OUTCOME_LABELS[outcome]}</span> `,
-)}<span><b>2</b> Number of as-needed doses</span> <span>Blank: no dose due</span></p>`;
+)}<span><b>2</b> Number of as-needed doses</span> <span>Blank: no dose due</span> <span class="screen-only">Swipe the grid to see more days</span></p>`;
 
 function renderCell(doses: NonEmptyArray<ReportedDose> | undefined): Markup {
   if (doses === undefined) return EMPTY_CELL;
@@ -75,7 +77,8 @@ export function renderDayGrid(
 ): Markup[] {
   const dosesByDate = groupBy(doses, ({ dose }) => dose.date);
   const periods = listPeriods(range, formatter).filter(({ dates }) => dates.some((date) => dosesByDate.has(date)));
-  return periods.flatMap(({ label, dates }, index) => {
+  const maxColumnCount = Math.max(...periods.map(({ dates }) => dates.length));
+  return periods.map(({ label, dates }, index) => {
     const periodDoses = dates.flatMap((date) => dosesByDate.get(date) ?? []);
     const dosesByMedicationId = groupBy(periodDoses, ({ dose }) => dose.medicationId);
     const rows = medications.flatMap(({ id }) => {
@@ -83,6 +86,14 @@ export function renderDayGrid(
       return medicationDoses === undefined ? [] : renderMedicationRows(medicationDoses, dates, formatter);
     });
     const heading = markup`${index === 0 && renderHeading('Day by day', subject)}${LEGEND}`;
-    return renderTables(heading, 'grid', renderDateHeader(label, dates), chunkByLineCount(rows, MAX_LINE_COUNT));
+    const tables = renderTables(
+      heading,
+      'grid',
+      renderDateHeader(label, dates),
+      chunkByLineCount(rows, MAX_LINE_COUNT),
+    );
+    // A shorter month gets a narrower table, so that days are equally wide in all months.
+    const widthPercent = LABEL_WIDTH + ((100 - LABEL_WIDTH) * dates.length) / maxColumnCount;
+    return markup`<div style="--grid-width:${widthPercent.toFixed(1)}%">${tables}</div>`;
   });
 }

@@ -8,7 +8,7 @@ import type { DateFormatter } from '../../time/dateFormatter';
 import { getShortWeekdayName } from '../../time/weekdays';
 import type { ReportedDose } from '../adherence';
 import type { Report } from '../report';
-import { markup, renderTitle, type Markup } from './markup';
+import { markup, renderTitle, renderUserText, type Markup } from './markup';
 import {
   chunkByLineCount,
   estimateLineCount,
@@ -19,22 +19,25 @@ import {
   type Row,
 } from './table';
 
-const NAME_WIDTH = 28;
-const NOTE_WIDTH = 16;
-const HEADER_ROW = renderHeaderRow([
-  { label: 'Date', widthPercent: 15.5 },
-  { label: 'Time', widthPercent: 9.5 },
-  { label: 'Medication', widthPercent: NAME_WIDTH },
-  { label: 'Quantity', widthPercent: 10.5 },
-  { label: 'Status', widthPercent: 10.5 },
-  { label: 'Time taken', widthPercent: 10 },
-  { label: 'Note', widthPercent: NOTE_WIDTH },
-]);
+const NAME_WIDTH = 27;
 /** A longer note moves out of its narrow column, to a line below the dose. */
-const MAX_INLINE_NOTE_LENGTH = 20;
+const MAX_INLINE_NOTE_LENGTH = 16;
 const WIDE_NOTE_WIDTH = 75;
 /** A day of up to this many lines stays in one table. */
 const MAX_DAY_LINE_COUNT = 22;
+
+/** It names the person, so that a page that comes loose can be identified. */
+function renderDoseHeader(personName: string): Markup {
+  return renderHeaderRow([
+    { label: 'Date', widthPercent: 15.5 },
+    { label: 'Time', widthPercent: 9.5 },
+    { label: markup`Medication for ${renderUserText(personName)}`, widthPercent: NAME_WIDTH },
+    { label: 'Quantity', widthPercent: 13.5 },
+    { label: 'Status', widthPercent: 10.5 },
+    { label: 'Time taken', widthPercent: 10 },
+    { label: 'Note', widthPercent: 14 },
+  ]);
+}
 
 function formatTakenTime({ record, date }: Dose, { formatDate, formatTime }: DateFormatter): string {
   const taken = record && getTakenDateTime(record);
@@ -70,7 +73,7 @@ function renderDay(dateLabel: string, doses: readonly ReportedDose[], formatter:
   }));
 }
 
-export function renderDoseTable({ doses }: Report, subject: Markup, formatter: DateFormatter): Markup[] {
+export function renderDoseTable({ doses, person }: Report, subject: Markup, formatter: DateFormatter): Markup[] {
   const days = [...groupBy(doses, ({ dose }) => dose.date)].flatMap(([date, dayDoses]) =>
     renderDay(
       `${getShortWeekdayName(getWeekday(date))} ${formatter.formatDate(date, 'withYear')}`,
@@ -79,5 +82,5 @@ export function renderDoseTable({ doses }: Report, subject: Markup, formatter: D
     ),
   );
   const heading = renderHeading('Dose history', subject);
-  return renderTables(heading, 'doses', HEADER_ROW, chunkByLineCount(days, MAX_TABLE_LINE_COUNT));
+  return renderTables(heading, 'doses', renderDoseHeader(person.name), chunkByLineCount(days, MAX_TABLE_LINE_COUNT));
 }

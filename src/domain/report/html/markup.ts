@@ -43,5 +43,5 @@ export function renderUserParagraph(text: string, label = ''): Markup | false {
 }
 
 export function renderTitle({ name, strength }: { name: string; strength: string }): Markup {
-  return markup`<b><bdi>${name}</bdi></b> <bdi>${formatStrength(strength)}</bdi>`;
+  return markup`<b><bdi>${name}</bdi></b> <bdi class="strength">${formatStrength(strength)}</bdi>`;
 }

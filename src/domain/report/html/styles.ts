@@ -1,6 +1,9 @@
 import { markup } from './markup';
 
-/** The printer sets the page size and margins. Nothing relies on a background, which a printer may drop. */
+/**
+ * The printer sets the page size and margins. Nothing relies on a background, which a printer may drop. A strength is
+ * an inline block, so that "25-100 mg" does not break at its hyphen.
+ */
 const PAGE_STYLES = markup`
 * { box-sizing: border-box; margin: 0; }
 html { background: #fff; color-scheme: light; -webkit-text-size-adjust: 100%; }
@@ -8,6 +11,7 @@ body { font: 9pt/1.32 -apple-system, Roboto, 'Helvetica Neue', Arial, sans-serif
   font-variant-ligatures: none; font-variant-numeric: tabular-nums; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
 b { font-weight: 600; }
 .quiet, .zero { color: #555; }
+.strength { display: inline-block; }
 .typed { white-space: pre-line; text-align: left; }
 .block, tr { break-inside: avoid; page-break-inside: avoid; }
 .block { padding-top: .7em; }
@@ -46,11 +50,12 @@ tbody { border-bottom: .5pt solid #ccc; }
 .late, .skipped, .notLogged { font-weight: 700; }
 .notLogged { font-style: italic; }
 
+.screen-only { display: none; }
 .legend { display: flex; flex-wrap: wrap; gap: .1em 1.4em; padding-bottom: .3em; font-size: .84em; color: #444; }
-.grid { width: auto; min-width: 0; font-size: .86em; }
+.grid { width: var(--grid-width); font-size: .86em; }
 .grid th, .grid td { padding: .1em 0; text-align: center; }
 .grid td { border-left: .5pt solid #ddd; white-space: nowrap; }
-.grid thead th { width: 1.7em; font-size: .9em; white-space: nowrap; }
+.grid thead th { font-size: .9em; white-space: nowrap; }
 .grid thead i { display: block; font-style: normal; font-weight: 400; }
 .grid .name { width: 14em; padding-right: .4em; font-weight: 600; text-align: left; }
 .grid thead .name { font-size: 1em; color: #111; }
@@ -60,7 +65,7 @@ tbody { border-bottom: .5pt solid #ccc; }
 .grid tr, .doses tbody tr { border-top-color: #e6e6e6; }
 .grid tbody .first, .doses tbody .first { border-top-color: #aaa; }
 
-.doses { font-size: .94em; }
+.doses { font-size: .94em; line-height: 1.2; }
 .doses td { padding-top: .14em; padding-bottom: .14em; }
 .doses td:first-child { font-weight: 600; }
 .doses b { font-weight: 400; }
@@ -90,7 +95,7 @@ const SCREEN_STYLES = markup`
   .percent { width: auto; }
   [data-label]::before { content: attr(data-label) ' '; color: #555; }
   .block + .block > .frame:first-child { margin-top: -.7em; }
-  .doses { font-size: 1em; }
+  .doses { font-size: 1em; line-height: inherit; }
   .doses b { font-weight: 600; }
   .doses td:first-child { margin: .5em 0 .4em; color: #0b6e66; font-weight: 700; }
   .doses td:nth-child(2):not(.typed) { width: 4.6em; }
@@ -98,6 +103,9 @@ const SCREEN_STYLES = markup`
   .doses td:nth-child(4), .doses td:last-child { margin-left: 5.4em; }
   .doses td:nth-child(6) { color: #555; }
   table.doses > tbody > tr.wide-note { margin-top: -.5em; padding-top: 0; }
+  .screen-only { display: inline; }
+  .grid { width: auto; }
+  .grid .time { min-width: 5.2em; }
   .grid .name { position: sticky; left: 0; width: 7.5em; min-width: 7.5em; background: #fff; }
   .grid thead th { min-width: 1.9em; white-space: normal; overflow-wrap: normal; }
 }

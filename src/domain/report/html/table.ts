@@ -2,7 +2,7 @@ import { sumBy } from '../../reminder/collections';
 import { markup, type Markup } from './markup';
 
 export interface Column {
-  label: string;
+  label: string | Markup;
   widthPercent: number;
   isNumeric?: boolean;
 }

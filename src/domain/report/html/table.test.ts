@@ -1,0 +1,26 @@
+import fc from 'fast-check';
+import { chunkByLineCount, estimateLineCount } from './table';
+
+const rows = fc.array(fc.record({ lineCount: fc.integer({ min: 1, max: 20 }) }));
+
+describe('chunkByLineCount', () => {
+  it('keeps every row, in order', () => {
+    fc.assert(
+      fc.property(rows, (items) => void expect(chunkByLineCount(items, 16).flat()).toEqual(items)),
+      { seed: 1 },
+    );
+  });
+
+  it('exceeds maxLineCount only for a single row', () => {
+    const property = fc.property(rows, (items) =>
+      chunkByLineCount(items, 16).every(
+        (chunk) => chunk.length === 1 || chunk.reduce((sum, { lineCount }) => sum + lineCount, 0) <= 16,
+      ),
+    );
+    expect(fc.check(property, { seed: 1 }).failed).toBe(false);
+  });
+});
+
+it('estimates typed line breaks and wrapped lines', () => {
+  expect(estimateLineCount(`a\n\n${'b'.repeat(120)}`, 50)).toBe(5);
+});
