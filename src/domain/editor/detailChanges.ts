@@ -1,0 +1,42 @@
+import { FORM_DEFAULTS, type MedicationForm } from '../medication/forms';
+import type { MedicationPrefill } from '../medication/prefill';
+import type { EditorContext, EditorValues } from './editorValues';
+import { toScheduleValues } from './scheduleValues';
+import { matchSlots } from './slotChanges';
+
+/** Sets the form, and with it the route, unit and icon where they still have the previous form's defaults. */
+export function changeForm(values: EditorValues, form: MedicationForm): EditorValues {
+  const { route, appearance, schedule } = values;
+  const [previous, next] = [FORM_DEFAULTS[values.form], FORM_DEFAULTS[form]];
+  return {
+    ...values,
+    form,
+    route: route === previous.route ? next.route : route,
+    appearance: {
+      shape: appearance.shape === previous.appearance.shape ? next.appearance.shape : appearance.shape,
+      color: appearance.color === previous.appearance.color ? next.appearance.color : appearance.color,
+    },
+    schedule: schedule.unit === previous.unit ? { ...schedule, unit: next.unit } : schedule,
+  };
+}
+
+/** Replaces the schedule with one that was read from directions. */
+export function applyProposal(
+  values: EditorValues,
+  proposal: NonNullable<MedicationPrefill['proposal']>,
+  { stored, today }: Pick<EditorContext, 'stored' | 'today'>,
+): EditorValues {
+  const { anchorDate, firstDoseTime } = proposal.schedule;
+  const proposedValues = toScheduleValues(proposal, today);
+  const matches = matchSlots(
+    proposedValues.slots.map(({ time }) => time),
+    values.schedule.slots,
+  );
+  const slots = proposedValues.slots.map((slot, index) => ({ ...slot, id: matches[index]?.id ?? slot.id }));
+  const firstSlotId = slots.find(({ time }) => time === firstDoseTime)?.id ?? null;
+  const schedule = { ...proposedValues, slots, firstSlotId };
+  if (anchorDate <= today) return { ...values, schedule };
+  return stored === null
+    ? { ...values, schedule, startDate: anchorDate }
+    : { ...values, schedule: { ...schedule, anchorDate } };
+}

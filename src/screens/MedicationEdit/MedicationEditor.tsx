@@ -1,0 +1,115 @@
+import { useNavigation } from '@react-navigation/native';
+import Archive from 'lucide-react-native/icons/archive';
+import { useState, type ReactElement } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { useDialog } from '../../components/DialogProvider';
+import { FormScreen } from '../../components/FormScreen';
+import { PersonLine } from '../../components/PersonLine';
+import type { EditorValues } from '../../domain/editor/editorValues';
+import type { Submission } from '../../domain/editor/validateValues';
+import { getUserMessage } from '../../domain/errors';
+import { getMedicationStatus } from '../../domain/medication/medication';
+import { SPACING } from '../../theme/layout';
+import { DetailsSection } from './DetailsSection';
+import { useEditorSession } from './editorSession';
+import { EssentialsSection } from './EssentialsSection';
+import { DuplicateWarning } from './fields/DuplicateWarning';
+import { PhotosSection } from './PhotosSection';
+import { resolveValues } from './resolveValues';
+import { ScheduleSection } from './schedule/ScheduleSection';
+import { ScheduleSummary } from './ScheduleSummary';
+import { SupplySection } from './SupplySection';
+import { useDiscardGuard } from './useDiscardGuard';
+import { useDraftAutosave } from './useDraftAutosave';
+import { useSaveMedication } from './useSaveMedication';
+import { VerificationSection } from './VerificationSection';
+
+interface MedicationEditorProps {
+  title: string;
+  initialValues: EditorValues;
+  isRestored: boolean;
+}
+
+export function MedicationEditor({ title, initialValues, isRestored }: MedicationEditorProps): ReactElement {
+  const navigation = useNavigation();
+  const dialog = useDialog();
+  const { context, data } = useEditorSession();
+  const { stored, today } = context;
+  const form = useForm<EditorValues, unknown, Submission>({
+    defaultValues: initialValues,
+    resolver: (values) => resolveValues(values, context),
+    shouldFocusError: false,
+  });
+  const { isDirty, submitCount } = form.formState;
+  const [isRestoreNoticeVisible, setIsRestoreNoticeVisible] = useState(isRestored);
+
+  const startsUnsaved = isRestored || (stored === null && initialValues.isFromScan);
+  const draft = useDraftAutosave({
+    form,
+    context,
+    hasUnsavedChanges: (values) => startsUnsaved || JSON.stringify(values) !== JSON.stringify(initialValues),
+  });
+  useDiscardGuard(startsUnsaved || isDirty, draft);
+  const { mutate: save, isPending, error } = useSaveMedication(stored === null, draft);
+
+  async function confirmMarkPast(submission: Submission): Promise<void> {
+    const isConfirmed = await dialog.confirm({
+      title: `Mark ${submission.input.details.name} as past?`,
+      message: `It ends today and its reminders stop. Its history is kept${isDirty ? ', and so are your changes' : ''}.`,
+      confirmLabel: 'Mark as past',
+    });
+    if (isConfirmed) save({ ...submission, shouldMarkPast: true });
+  }
+
+  function submit(onValid: (submission: Submission) => unknown): void {
+    Keyboard.dismiss();
+    void form.handleSubmit((submission) => onValid(submission))();
+  }
+
+  const footer = (
+    <>
+      {error && (
+        <Banner kind="error" text={getUserMessage(error, 'This wasn’t saved. Everything is still here. Try again.')} />
+      )}
+      <ScheduleSummary />
+      <Button label="Save" isBusy={isPending} onPress={() => submit(save)} />
+    </>
+  );
+
+  return (
+    <FormProvider {...form}>
+      <FormScreen title={title} onCancel={() => navigation.goBack()} submitCount={submitCount} footer={footer}>
+        <View style={styles.person}>
+          <PersonLine person={data.person} />
+        </View>
+        {isRestoreNoticeVisible && (
+          <Banner text="Your unsaved changes were kept." onDismiss={() => setIsRestoreNoticeVisible(false)} />
+        )}
+        {initialValues.scannedFields.length > 0 && <VerificationSection />}
+        <EssentialsSection />
+        <DuplicateWarning />
+        <ScheduleSection />
+        <DetailsSection />
+        <SupplySection />
+        <PhotosSection draft={draft} />
+        {stored !== null && getMedicationStatus(stored, today) !== 'past' && (
+          <Button
+            label="Mark as past"
+            icon={Archive}
+            variant="secondary"
+            onPress={() => submit(confirmMarkPast)}
+            style={styles.markPast}
+          />
+        )}
+      </FormScreen>
+    </FormProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  person: { alignItems: 'center', marginTop: -SPACING.xs },
+  markPast: { marginTop: SPACING.md },
+});

@@ -1,0 +1,55 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { markMedicationPast } from '../../actions/medicationActions';
+import { saveMedication } from '../../actions/saveMedication';
+import { useDialog } from '../../components/DialogProvider';
+import { useToast } from '../../components/ToastProvider';
+import type { Submission } from '../../domain/editor/validateValues';
+import { useServices } from '../../services/ServicesContext';
+import { useReminderPermissionPrompt } from '../reminders/useReminderPermissionPrompt';
+import type { DraftAutosave } from './useDraftAutosave';
+
+interface SaveRequest extends Submission {
+  shouldMarkPast?: boolean;
+}
+
+const EDIT_START_QUESTION = {
+  title: 'When does this change start?',
+  message: 'A dose is already logged today. Starting today adds another dose to today’s list.',
+  options: [
+    { value: 'tomorrow', label: 'Start tomorrow' },
+    { value: 'today', label: 'Start today' },
+  ],
+} as const;
+
+/** Saves the medication and leaves the editor. The editor stays open when the user cancels the start question. */
+export function useSaveMedication(isNew: boolean, draft: DraftAutosave): UseMutationResult<void, Error, SaveRequest> {
+  const services = useServices();
+  const navigation = useNavigation();
+  const dialog = useDialog();
+  const toast = useToast();
+  const promptForReminders = useReminderPermissionPrompt();
+
+  async function saveWithStart({ input, supplyCount, photos, shouldMarkPast }: SaveRequest): Promise<boolean> {
+    const options = { supplyCount, photos };
+    if ((await saveMedication(services, input, options)) === 'saved') return true;
+    const editStart = shouldMarkPast ? 'tomorrow' : await dialog.choose(EDIT_START_QUESTION);
+    if (editStart === null) return false;
+    await saveMedication(services, input, { ...options, editStart });
+    return true;
+  }
+
+  return useMutation({
+    async mutationFn(request: SaveRequest) {
+      // A second tap on Save can arrive while the screen is leaving.
+      if (!draft.isOpen() || !(await saveWithStart(request))) return;
+      const { id, details, schedule } = request.input;
+      if (request.shouldMarkPast) await markMedicationPast(services, id);
+      await draft.close();
+      services.device.playHaptic('success');
+      if (!request.shouldMarkPast && details.areRemindersOn && schedule.slots.length > 0) await promptForReminders();
+      navigation.dispatch(isNew ? StackActions.popToTop() : StackActions.pop());
+      toast.show({ message: `${details.name} ${request.shouldMarkPast ? 'moved to Past' : 'saved'}` });
+    },
+  });
+}
