@@ -20,6 +20,8 @@ export interface ReminderState {
   /** The time zone and permissions under which every alarm was last registered, or null when they must be again. */
   registrationKey: string | null;
   testReminderAt: Instant | null;
+  /** Whether the editor has asked for permissions since the app started. */
+  hasPrompted: boolean;
   status: ReminderStatus;
   listeners: Set<() => void>;
 }
@@ -33,6 +35,7 @@ export function getReminderState(database: Database): ReminderState {
     queuedSync: null,
     registrationKey: null,
     testReminderAt: null,
+    hasPrompted: false,
     status: { permissions: null, plan: null, error: null },
     listeners: new Set(),
   };

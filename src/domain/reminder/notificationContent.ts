@@ -26,7 +26,7 @@ export function createContent(
   return { title, body, hasDoseActions, payload: serializePayload(payload) };
 }
 
-function formatDoseLine(dose: Dose): string {
+export function formatDoseLine(dose: Dose): string {
   return `${formatMedicationTitle(dose)} · ${formatQuantity(dose.quantity, dose.unit)}`;
 }
 

@@ -5,6 +5,7 @@ import type { Person } from '../person/person';
 import type { SlotVersion } from '../schedule/slotVersion';
 import type { Settings } from '../settings/settings';
 import { addDays, getEarlierDate, getWeekday, type DateRange } from '../time/calendarDate';
+import type { ClockTime } from '../time/clockTime';
 import type { DateFormatter } from '../time/dateFormatter';
 import { toCalendarDate, type Instant } from '../time/instant';
 import { allocateRequests, type Allocation } from './allocateRequests';
@@ -51,6 +52,8 @@ export interface ReminderPlan {
   requests: NotificationRequest[];
   /** Whether any future dose should get a reminder. */
   hasDoses: boolean;
+  /** The times at which some doses have only a repeat that names no medication, ascending. */
+  checkTimes: ClockTime[];
   /** The time of the first dose without a request, or null when every dose has one. */
   coverageEndsAt: Instant | null;
   /** The next dose of each slot whose time did not fit in the limit at all. */
@@ -137,5 +140,6 @@ export function planReminders(input: PlanInput): ReminderPlan {
   const supplyNotices = [...nextNotices, ...laterNotices].flatMap(([remindAt, noticeShortages]) =>
     noticeShortages.map(({ medicationId }) => ({ medicationId, remindAt })),
   );
-  return { requests, hasDoses: upcomingDoses.length > 0, coverageEndsAt, uncoveredDoses, supplyNotices };
+  const checkTimes = [...new Set(allocation.checks.map(({ time }) => time))].sort();
+  return { requests, hasDoses: upcomingDoses.length > 0, checkTimes, coverageEndsAt, uncoveredDoses, supplyNotices };
 }
