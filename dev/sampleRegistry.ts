@@ -1,5 +1,6 @@
 import type { CoreServices } from '../src/services/services';
 import { loadSampleHousehold } from './sampleHousehold';
+import { loadReportHousehold } from './samples/reportHousehold';
 
 interface Sample {
   /** The text of its button in the control panel. */
@@ -10,6 +11,7 @@ interface Sample {
 /** The data sets that the `sample` URL parameter names. Each is loaded into an empty database. */
 export const SAMPLES: Record<string, Sample> = {
   reference: { label: 'Load sample household', load: loadSampleHousehold },
+  reports: { label: 'Load a five-dose report', load: loadReportHousehold },
 };
 
 export function getSample(name: string): Sample {

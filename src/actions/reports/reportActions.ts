@@ -14,7 +14,7 @@ export interface ReportDocument {
   outputPath: FilePath;
 }
 
-type ReportSubject = Pick<ReportRequest, 'personId' | 'range'>;
+export type ReportSubject = Pick<ReportRequest, 'personId' | 'range'>;
 
 async function readReport({ clock, database }: CoreServices, { personId, range }: ReportSubject): Promise<Report> {
   return createReport(await database.read((sql) => readReportSource(sql, personId, range)), clock.getNow());

@@ -4,65 +4,81 @@ import { Text } from '../../components/Text';
 import { useDateFormatter } from '../../components/useDateFormatter';
 import { getAdherence, type OutcomeCounts } from '../../domain/report/adherence';
 import { describeTimeline, type Timeline } from '../../domain/report/timeline';
+import { getWeekday } from '../../domain/time/calendarDate';
+import { getShortWeekdayName } from '../../domain/time/weekdays';
 import { createStyles } from '../../theme/createStyles';
-import { RADIUS, SPACING } from '../../theme/layout';
+import { SPACING } from '../../theme/layout';
 
 /** Top to bottom. Skipped doses are left out, as they are from adherence. */
 const SEGMENT_OUTCOMES = ['notLogged', 'missed', 'late', 'taken'] as const;
 const CHART_HEIGHT = 52;
+const MAX_WEEKDAY_LABEL_COUNT = 7;
+const MAX_WIDE_BAR_COUNT = 45;
 
-function Bar({ counts, maxAsNeededCount }: { counts: OutcomeCounts; maxAsNeededCount: number }): ReactElement {
+function AdherenceBar({ counts }: { counts: OutcomeCounts }): ReactElement {
   const styles = useStyles();
-  if (getAdherence(counts) !== null) {
-    return (
-      <View style={styles.bar}>
-        {SEGMENT_OUTCOMES.filter((outcome) => counts[outcome] > 0).map((outcome) => (
-          <View key={outcome} style={[styles.segment, styles[outcome], { flexGrow: counts[outcome] }]} />
-        ))}
-      </View>
-    );
-  }
-  if (counts.asNeeded === 0) return <View style={[styles.bar, styles.emptyBar]} />;
+  if (getAdherence(counts) === null) return <View style={[styles.bar, styles.emptyBar]} />;
   return (
-    <View style={[styles.bar, styles.asNeeded, { height: (CHART_HEIGHT * counts.asNeeded) / maxAsNeededCount }]} />
+    <View style={styles.bar}>
+      {SEGMENT_OUTCOMES.filter((outcome) => counts[outcome] > 0).map((outcome) => (
+        <View key={outcome} style={[styles.segment, styles[outcome], { flexGrow: counts[outcome] }]} />
+      ))}
+    </View>
   );
 }
 
+function AsNeededBar({ count, maxCount }: { count: number; maxCount: number }): ReactElement {
+  const styles = useStyles();
+  if (count === 0) return <View style={[styles.bar, styles.emptyBar]} />;
+  return <View style={[styles.bar, styles.asNeeded, { height: (CHART_HEIGHT * count) / maxCount }]} />;
+}
+
+/** Charts the share of each outcome, or the number of as-needed doses when no scheduled dose came due. */
 export function DayChart({ timeline }: { timeline: Timeline }): ReactElement {
   const styles = useStyles();
-  const formatter = useDateFormatter();
+  const label = `Chart of doses. ${describeTimeline(timeline, useDateFormatter())}`;
   const { buckets, bucketDayCount } = timeline;
+  const hasDueDoses = buckets.some(({ counts }) => getAdherence(counts) !== null);
   const maxAsNeededCount = Math.max(...buckets.map(({ counts }) => counts.asNeeded));
-  const gap = buckets.length > 45 ? 1 : SPACING.xs;
+  const hasWeekdayLabels = buckets.length <= MAX_WEEKDAY_LABEL_COUNT;
   return (
-    <View style={styles.chart}>
-      <View
-        accessible
-        role="img"
-        aria-label={`Chart of doses. ${describeTimeline(timeline, formatter)}`}
-        style={[styles.bars, { gap }]}
-      >
+    <View accessible role="img" aria-label={label} style={styles.chart}>
+      <View style={[styles.columns, buckets.length > MAX_WIDE_BAR_COUNT && styles.narrowColumns]}>
         {buckets.map(({ range, counts }) => (
-          <Bar key={range.to} counts={counts} maxAsNeededCount={maxAsNeededCount} />
+          <View key={range.to} style={styles.column}>
+            {hasDueDoses ? (
+              <AdherenceBar counts={counts} />
+            ) : (
+              <AsNeededBar count={counts.asNeeded} maxCount={maxAsNeededCount} />
+            )}
+            {hasWeekdayLabels && (
+              <Text variant="label" weight="regular" maxScale={1}>
+                {getShortWeekdayName(getWeekday(range.to))}
+              </Text>
+            )}
+          </View>
         ))}
       </View>
-      <Text variant="label" weight="regular" align="center">
-        {bucketDayCount === 1
-          ? 'Each bar is one day, oldest first'
-          : `Each bar is ${bucketDayCount} days, oldest first`}
-      </Text>
+      {!hasWeekdayLabels && (
+        <Text variant="label" weight="regular" align="center">
+          {`Each bar is ${bucketDayCount === 1 ? 'one day' : `${bucketDayCount} days`}, oldest first`}
+        </Text>
+      )}
     </View>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  chart: { gap: 6 },
-  bars: { flexDirection: 'row', alignItems: 'flex-end', height: CHART_HEIGHT },
-  bar: { flex: 1, height: CHART_HEIGHT, gap: 1, overflow: 'hidden', borderRadius: RADIUS.small / 2 },
+  chart: { gap: 6, marginTop: SPACING.xs },
+  columns: { flexDirection: 'row', gap: SPACING.xs, minHeight: CHART_HEIGHT },
+  narrowColumns: { gap: 1 },
+  column: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: 6 },
+  bar: { width: '100%', maxWidth: 24, height: CHART_HEIGHT, overflow: 'hidden', borderRadius: 6 },
   emptyBar: { height: 4, backgroundColor: colors.track },
   segment: { flexBasis: 0, minHeight: 3 },
-  taken: { backgroundColor: colors.taken, opacity: 0.45 },
-  late: { backgroundColor: colors.late },
+  // The opacities separate the outcomes by lightness as well as by hue.
+  taken: { backgroundColor: colors.primary, opacity: 0.42 },
+  late: { backgroundColor: colors.late, opacity: 0.7 },
   missed: { backgroundColor: colors.missed },
   notLogged: { backgroundColor: colors.border },
   asNeeded: { backgroundColor: colors.primary },

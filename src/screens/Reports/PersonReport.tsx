@@ -1,16 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
+import FileText from 'lucide-react-native/icons/file-text';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { LoadingState } from '../../components/LoadingState';
-import { createReport } from '../../domain/report/report';
+import { TabScreen } from '../../components/Screen';
+import { createReport, hasContent } from '../../domain/report/report';
 import { getRangeError, type ReportSections } from '../../domain/report/reportRequest';
 import { useCalendarToday, useNow } from '../../queries/useNow';
 import { useReportSource } from '../../queries/useReportSource';
-import { ExportControls } from './ExportControls';
+import { CsvExport } from './CsvExport';
 import { RangePicker, resolveRange, type RangeChoice } from './RangePicker';
+import { SectionSwitches } from './SectionSwitches';
 import { SummaryCard } from './SummaryCard';
 
 const DEFAULT_DAY_COUNT = 30;
@@ -20,34 +25,43 @@ const ALL_SECTIONS: ReportSections = {
   includesDoseHistory: true,
 };
 
-export function PersonReport({ personId }: { personId: string }): ReactElement {
+interface PersonReportProps {
+  personId: string;
+  personFilter: ReactElement;
+}
+
+export function PersonReport({ personId, personFilter }: PersonReportProps): ReactElement {
   const navigation = useNavigation();
   const [rangeChoice, setRangeChoice] = useState<RangeChoice>(DEFAULT_DAY_COUNT);
   const [sections, setSections] = useState(ALL_SECTIONS);
   const today = useCalendarToday();
   const now = useNow();
   const range = resolveRange(rangeChoice, today);
+  const request = { personId, range, ...sections };
+  const isRangeValid = getRangeError(range) === null;
   const { data: source, error, isError, isPlaceholderData, refetch } = useReportSource(personId, range);
   const report = useMemo(() => source && createReport(source, now), [source, now]);
+  const canGenerate = isRangeValid && report !== undefined && hasContent(report, request);
 
   if (report?.medications.length === 0) {
     return (
-      <EmptyState
-        illustration="reports"
-        title="Nothing to report"
-        text={`Add a medication for ${report.person.name}, and you can share a report with a doctor or pharmacist.`}
-        action={{
-          label: 'Add medication',
-          icon: Plus,
-          onPress: () => navigation.navigate('AddMedication', { personId }),
-        }}
-      />
+      <TabScreen title="Reports">
+        {personFilter}
+        <EmptyState
+          illustration="reports"
+          title="Nothing to report"
+          text={`Add a medication for ${report.person.name} to make a report for a doctor or pharmacist.`}
+          action={{
+            label: 'Add medication',
+            icon: Plus,
+            onPress: () => navigation.navigate('AddMedication', { personId }),
+          }}
+        />
+      </TabScreen>
     );
   }
 
-  function renderResult(): ReactElement | null {
-    // RangePicker shows this error beside its fields.
-    if (getRangeError(range) !== null) return null;
+  function renderResult(): ReactElement {
     if (isError) return <ErrorState error={error} onRetry={() => void refetch()} />;
     if (report === undefined) return <LoadingState label="Loading the summary" />;
     return (
@@ -55,20 +69,27 @@ export function PersonReport({ personId }: { personId: string }): ReactElement {
         <View aria-busy={isPlaceholderData} style={isPlaceholderData && styles.outdated}>
           <SummaryCard report={report} />
         </View>
-        <ExportControls
-          report={report}
-          request={{ personId, range, ...sections }}
-          onChangeSections={(changes) => setSections({ ...sections, ...changes })}
-        />
+        <SectionSwitches value={sections} onChange={setSections} />
+        {!canGenerate && <Banner title="Nothing to report" text="Include more, or choose other days." />}
+        {report.doses.length > 0 && <CsvExport personId={personId} range={range} />}
       </>
     );
   }
 
+  const footer = (
+    <Button
+      label="Generate PDF"
+      icon={FileText}
+      isDisabled={!canGenerate}
+      onPress={() => navigation.navigate('ReportPreview', { request })}
+    />
+  );
   return (
-    <>
+    <TabScreen title="Reports" footer={footer}>
+      {personFilter}
       <RangePicker value={rangeChoice} today={today} onChange={setRangeChoice} />
-      {renderResult()}
-    </>
+      {isRangeValid && renderResult()}
+    </TabScreen>
   );
 }
 

@@ -9,36 +9,29 @@ import { TabScreen } from '../../components/Screen';
 import { usePeople } from '../../queries/usePeople';
 import { PersonReport } from './PersonReport';
 
-function ReportsContent(): ReactElement {
+export function ReportsScreen(): ReactElement {
   const navigation = useNavigation();
   const { data: people, error, isError, refetch } = usePeople();
   const [selectedId, setSelectedId] = useState<string | null>(null);
+  const person = people?.find(({ id }) => id === selectedId) ?? people?.[0];
 
-  if (isError) return <ErrorState error={error} onRetry={() => void refetch()} />;
-  if (people === undefined) return <LoadingState />;
-  const person = people.find(({ id }) => id === selectedId) ?? people[0];
-  if (person === undefined) {
+  if (people !== undefined && person !== undefined) {
+    const personFilter = <PersonFilter people={people} selectedId={person.id} onSelect={setSelectedId} />;
+    return <PersonReport personId={person.id} personFilter={personFilter} />;
+  }
+
+  function renderState(): ReactElement {
+    if (isError) return <ErrorState error={error} onRetry={() => void refetch()} />;
+    if (people === undefined) return <LoadingState />;
     return (
       <EmptyState
         illustration="reports"
         title="Nothing to report"
-        text="Add a person and their medications, and you can share a report with a doctor or pharmacist."
+        text="Add a person and their medications to make a report for a doctor or pharmacist."
         action={{ label: 'Add a person', icon: Plus, onPress: () => navigation.navigate('PersonEdit') }}
       />
     );
   }
-  return (
-    <>
-      <PersonFilter people={people} selectedId={person.id} onSelect={setSelectedId} />
-      <PersonReport personId={person.id} />
-    </>
-  );
-}
 
-export function ReportsScreen(): ReactElement {
-  return (
-    <TabScreen title="Reports">
-      <ReportsContent />
-    </TabScreen>
-  );
+  return <TabScreen title="Reports">{renderState()}</TabScreen>;
 }
