@@ -10,11 +10,20 @@ interface MedicationTitleProps {
   align?: 'left' | 'center';
 }
 
+const WORD_JOINER = '\u2060';
+
+/** Keeps "25-100 mg" on one line, since its second half alone would read as another strength. */
+function preventNumberBreaks(strength: string): string {
+  return strength.replace(/(\d[-–/])(?=\d)/g, `$1${WORD_JOINER}`);
+}
+
 export function MedicationTitle({ name, strength, variant = 'item', align }: MedicationTitleProps): ReactElement {
   return (
     <Text role={variant === 'title' ? 'heading' : undefined} variant={variant} align={align}>
       {name}
-      {strength !== '' && <Span color="textSecondary" weight="medium">{` ${formatStrength(strength)}`}</Span>}
+      {strength !== '' && (
+        <Span color="textSecondary" weight="medium">{` ${preventNumberBreaks(formatStrength(strength))}`}</Span>
+      )}
     </Text>
   );
 }
