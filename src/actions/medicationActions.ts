@@ -47,19 +47,19 @@ export function pauseMedication(
   medicationId: string,
   resumption: Pause['resumption'],
 ): Promise<void> {
-  return changeFromToday(services, medicationId, ({ medication, records }, boundary) => {
+  return changeFromToday(services, medicationId, (state, boundary) => {
     if (resumption !== null && resumption.date <= boundary.date) {
       throw new UserFacingError(
         `resumption.date ${resumption.date} is not after ${boundary.date}`,
         'Choose a resume date after today.',
       );
     }
-    return applyPause(medication, resumption, boundary, records);
+    return applyPause(state, resumption, boundary);
   });
 }
 
 export function resumeMedication(services: CoreServices, medicationId: string, mode: ResumeMode): Promise<void> {
-  return changeFromToday(services, medicationId, ({ medication }, boundary) => applyResume(medication, mode, boundary));
+  return changeFromToday(services, medicationId, (state, boundary) => applyResume(state, mode, boundary));
 }
 
 /** Changes fields that have no effect on doses. */

@@ -1,4 +1,4 @@
-import { getDisplayedToday } from '../domain/dose/displayDay';
+import { getCalendarRange, getDisplayedToday, groupByDisplayDay, type DisplayDay } from '../domain/dose/displayDay';
 import type { Dose, DoseReference } from '../domain/dose/dose';
 import { listDoses } from '../domain/dose/listDoses';
 import { getTrailingRange, type CalendarDate, type DateRange } from '../domain/time/calendarDate';
@@ -11,6 +11,10 @@ import { listVersionsSince } from './slotRepository';
 
 export async function readDoses(sql: SqlExecutor, range: DateRange, scope: Scope = {}): Promise<Dose[]> {
   return listDoses(await listVersionsSince(sql, range.from, scope), await listRecords(sql, range, scope), range);
+}
+
+export async function readDisplayDays(sql: SqlExecutor, range: DateRange): Promise<DisplayDay[]> {
+  return groupByDisplayDay(await readDoses(sql, getCalendarRange(range)), range);
 }
 
 /** Returns null when the dose is neither scheduled nor recorded. */

@@ -1,5 +1,5 @@
 import type { SlotVersion } from '../schedule/slotVersion';
-import { addDays, type CalendarDate, type DateRange } from '../time/calendarDate';
+import { addDays, listDates, type CalendarDate, type DateRange } from '../time/calendarDate';
 import { toLocalDateTime, type Instant } from '../time/instant';
 import { getDisplayDate, getPeriod, isAfterMidnight } from '../time/period';
 import type { Dose, DoseRecord } from './dose';
@@ -10,9 +10,21 @@ export const EDITABLE_DAY_COUNT = 90;
 /** How far ahead Today can preview, in days. */
 export const PREVIEW_DAY_COUNT = 7;
 
+/** The doses from 04:00 on `date` through 03:59 of the next date. */
+export interface DisplayDay {
+  date: CalendarDate;
+  doses: Dose[];
+}
+
 /** Returns the calendar dates that hold the doses of the displayed days in `range`. */
 export function getCalendarRange({ from, to }: DateRange): DateRange {
   return { from, to: addDays(to, 1) };
+}
+
+export function groupByDisplayDay(doses: readonly Dose[], range: DateRange): DisplayDay[] {
+  const dosesByDate = new Map(listDates(range).map((date): [CalendarDate, Dose[]] => [date, []]));
+  for (const dose of doses) dosesByDate.get(getDisplayDate(dose))?.push(dose);
+  return [...dosesByDate].map(([date, dayDoses]) => ({ date, doses: dayDoses }));
 }
 
 export function listDisplayDayDoses(

@@ -19,6 +19,7 @@ export const DOSE_STATE_LABELS: Record<DoseState, string> = {
 
 const NOT_LOGGED_AFTER_MS = 24 * HOUR_MS;
 const EARLY_CONFIRMATION_MS = 2 * HOUR_MS;
+const SUGGESTED_DELAY_MINUTES = 30;
 
 /** Returns `late` when `takenAt` is more than `lateThresholdMinutes` whole minutes after `scheduledAt`. */
 export function getIntakeStatus(
@@ -29,12 +30,15 @@ export function getIntakeStatus(
   return Math.floor((takenAt - scheduledAt) / MINUTE_MS) > lateThresholdMinutes ? 'late' : 'taken';
 }
 
+export function getUnloggedState(scheduledAt: Instant, now: Instant, lateThresholdMinutes: number): DoseState {
+  if (now < scheduledAt) return 'upcoming';
+  if (now - scheduledAt > NOT_LOGGED_AFTER_MS) return 'notLogged';
+  return getIntakeStatus(scheduledAt, now, lateThresholdMinutes) === 'late' ? 'overdue' : 'due';
+}
+
 export function getDoseState(dose: Dose, now: Instant, lateThresholdMinutes: number): DoseState {
   if (dose.record !== null && dose.record.status !== 'pending') return dose.record.status;
-  if (!dose.isScheduled) return 'removed';
-  if (now < dose.scheduledAt) return 'upcoming';
-  if (now - dose.scheduledAt > NOT_LOGGED_AFTER_MS) return 'notLogged';
-  return getIntakeStatus(dose.scheduledAt, now, lateThresholdMinutes) === 'late' ? 'overdue' : 'due';
+  return dose.isScheduled ? getUnloggedState(dose.scheduledAt, now, lateThresholdMinutes) : 'removed';
 }
 
 /** Returns true when logging at `loggedAt` is more than 2 hours ahead of the dose and needs a confirmation. */
@@ -44,4 +48,15 @@ export function isLoggedEarly(scheduledAt: Instant, loggedAt: Instant): boolean 
 
 export function formatPosition({ dayNumber, dayCount }: DayPosition): string {
   return `Day ${dayNumber} of ${dayCount}`;
+}
+
+/** Returns the time to start from when the user says when a dose of an earlier day was taken. */
+export function suggestTakenAt(
+  scheduledAt: Instant,
+  status: 'taken' | 'late',
+  lateThresholdMinutes: number,
+  now: Instant,
+): Instant {
+  const delayMinutes = status === 'late' ? lateThresholdMinutes + SUGGESTED_DELAY_MINUTES : 0;
+  return Math.min(now, scheduledAt + delayMinutes * MINUTE_MS);
 }

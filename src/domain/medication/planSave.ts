@@ -1,6 +1,7 @@
 import { isLogged, isOutstanding, type DoseRecord } from '../dose/dose';
 import { listDisplayDayDoses } from '../dose/displayDay';
 import { getEditBoundary, getTodayBoundary, type EditStart } from '../schedule/boundary';
+import { countUsedDoses } from '../schedule/courseEnd';
 import { getActivePause, getPausedPosition } from '../schedule/pause';
 import { resolveEditedSchedule, resolveNewSchedule } from '../schedule/resolveSchedule';
 import { reviseVersions } from '../schedule/reviseVersions';
@@ -74,8 +75,11 @@ function planEdit(
     previous: previous.schedule,
     startDate: input.details.startDate,
     todayBoundary,
-    countFrom: activePause ? getPausedPosition(activePause) : boundary,
-    loggedDoseIds: new Set(records.filter(({ status }) => status !== 'pending').map(({ id }) => id)),
+    countOrigin: {
+      from: activePause ? getPausedPosition(activePause) : boundary,
+      usedDoseCount: activePause?.usedDoseCount ?? countUsedDoses(previous.schedule, versions, records, boundary),
+      records,
+    },
   });
   const medication = { ...edited, schedule };
   return { medication, versions: reviseVersions(versions, medication, boundary) };

@@ -1,13 +1,32 @@
+import type { DoseRecord } from '../dose/dose';
 import { addDays, type CalendarDate } from '../time/calendarDate';
 import type { LocalDateTime } from '../time/instant';
 import { expandPattern, listDatedTaperSteps } from './expandSchedule';
-import type { Schedule, ScheduleInput } from './schedule';
-import { listOccurrences, type Occurrence } from './slotRule';
+import type { ScheduleInput } from './schedule';
+import { listOccurrences, type Occurrence, type SlotRule } from './slotRule';
 
-/** Where a count of doses begins, and how many of the course's doses lie before that. */
+/** Where the rest of a course counted in doses begins. */
 export interface DoseCountOrigin {
   from: LocalDateTime;
+  /** The doses before `from` and the logged ones after it. */
   usedDoseCount: number;
+  /** The records from `from` on. */
+  records: readonly DoseRecord[];
+}
+
+export function isOccurrenceLogged({ slotId, date }: Occurrence, records: readonly DoseRecord[]): boolean {
+  return records.some((record) => record.slotId === slotId && record.date === date && record.status !== 'pending');
+}
+
+function listUnloggedOccurrences(
+  rules: readonly SlotRule[],
+  records: readonly DoseRecord[],
+  from: LocalDateTime,
+  maxCount: number,
+): Occurrence[] {
+  return listOccurrences(rules, from, maxCount + records.length)
+    .filter((occurrence) => !isOccurrenceLogged(occurrence, records))
+    .slice(0, maxCount);
 }
 
 function getEndOfDate(date: CalendarDate): LocalDateTime {
@@ -15,7 +34,10 @@ function getEndOfDate(date: CalendarDate): LocalDateTime {
 }
 
 /** Returns the schedule's last possible dose time, or null when it is open-ended. */
-export function resolveEnd(input: ScheduleInput, { from, usedDoseCount }: DoseCountOrigin): LocalDateTime | null {
+export function resolveEnd(
+  input: ScheduleInput,
+  { from, usedDoseCount, records }: DoseCountOrigin,
+): LocalDateTime | null {
   const { pattern, end, anchorDate } = input;
   if (pattern.kind === 'taper') {
     const lastDate = listDatedTaperSteps(pattern.steps, anchorDate).at(-1)?.lastDate ?? null;
@@ -30,18 +52,20 @@ export function resolveEnd(input: ScheduleInput, { from, usedDoseCount }: DoseCo
       return getEndOfDate(addDays(anchorDate, end.dayCount - 1));
     case 'doses': {
       const remainingCount = Math.max(0, end.doseCount - usedDoseCount);
-      const lastDose = listOccurrences(expandPattern(input, null), from, remainingCount).at(-1);
+      const lastDose = listUnloggedOccurrences(expandPattern(input, null), records, from, remainingCount).at(-1);
       return lastDose ? { date: lastDose.date, time: lastDose.time } : getEndOfDate(addDays(from.date, -1));
     }
   }
 }
 
-/** Returns the doses of a course counted in doses that lie at or after `from`. Empty for any other schedule. */
-export function listRemainingCountedDoses(schedule: Schedule, from: LocalDateTime): Occurrence[] {
-  if (schedule.end.kind !== 'doses') return [];
-  return listOccurrences(expandPattern(schedule, schedule.endsAt), from, schedule.end.doseCount);
-}
-
-export function countUsedDoses(schedule: Schedule, from: LocalDateTime): number {
-  return schedule.end.kind === 'doses' ? schedule.end.doseCount - listRemainingCountedDoses(schedule, from).length : 0;
+/** Returns how many doses of a course counted in doses are logged or lie before `from`, and 0 for other schedules. */
+export function countUsedDoses(
+  { end }: ScheduleInput,
+  versions: readonly SlotRule[],
+  records: readonly DoseRecord[],
+  from: LocalDateTime,
+): number {
+  return end.kind === 'doses'
+    ? end.doseCount - listUnloggedOccurrences(versions, records, from, end.doseCount).length
+    : 0;
 }

@@ -1,12 +1,10 @@
-import { getScheduledDoseId } from '../dose/dose';
 import { addDays, type CalendarDate } from '../time/calendarDate';
 import { getLaterDateTime, isEarlier, type LocalDateTime } from '../time/instant';
 import { isAfterMidnight } from '../time/period';
 import { getStartOfDate } from './boundary';
-import { countUsedDoses, listRemainingCountedDoses, resolveEnd } from './courseEnd';
-import { countsFromAnchor, expandPattern, getAnchorDateTime } from './expandSchedule';
+import { resolveEnd, type DoseCountOrigin } from './courseEnd';
+import { countsFromAnchor, getAnchorDateTime } from './expandSchedule';
 import type { Schedule, ScheduleInput } from './schedule';
-import { listOccurrences, type Occurrence } from './slotRule';
 
 interface ScheduleStart {
   startDate: CalendarDate;
@@ -15,9 +13,7 @@ interface ScheduleStart {
 
 interface ScheduleEdit extends ScheduleStart {
   previous: Schedule;
-  /** The previous schedule's doses before this point count as used. */
-  countFrom: LocalDateTime;
-  loggedDoseIds: ReadonlySet<string>;
+  countOrigin: DoseCountOrigin;
 }
 
 /** A schedule that counts nothing has no day 1 of its own and follows the medication's start date. */
@@ -38,7 +34,7 @@ function moveEmptyFirstDay(input: ScheduleInput, todayBoundary: LocalDateTime): 
 function resolveFromAnchor(input: ScheduleInput, startsAt: LocalDateTime, today: CalendarDate): Schedule {
   // A course that began before today has used doses that the app never listed.
   const from = input.anchorDate < today ? getAnchorDateTime(input) : startsAt;
-  return { ...input, startsAt, endsAt: resolveEnd(input, { from, usedDoseCount: 0 }) };
+  return { ...input, startsAt, endsAt: resolveEnd(input, { from, usedDoseCount: 0, records: [] }) };
 }
 
 export function resolveNewSchedule(
@@ -51,16 +47,8 @@ export function resolveNewSchedule(
   return resolveFromAnchor(moveEmptyFirstDay(alignAnchor(input, startDate), startsAt), startsAt, todayBoundary.date);
 }
 
-/** Counts the logged doses that the edit takes off the schedule, less those that it puts back. */
-function countDroppedLoggedDoses(input: ScheduleInput, { previous, countFrom, loggedDoseIds }: ScheduleEdit): number {
-  const countLogged = (occurrences: Occurrence[]): number =>
-    occurrences.filter(({ slotId, date }) => loggedDoseIds.has(getScheduledDoseId(slotId, date))).length;
-  const upcomingDoses = listOccurrences(expandPattern(input, null), countFrom, input.slots.length * 3);
-  return countLogged(listRemainingCountedDoses(previous, countFrom)) - countLogged(upcomingDoses);
-}
-
 export function resolveEditedSchedule(editedInput: ScheduleInput, edit: ScheduleEdit): Schedule {
-  const { previous, startDate, todayBoundary } = edit;
+  const { previous, startDate, todayBoundary, countOrigin } = edit;
   const input = alignAnchor(editedInput, startDate);
   const trackedSince = isEarlier(previous.startsAt, todayBoundary) ? previous.startsAt : todayBoundary;
   const startsAt = getLaterDateTime(getStartOfDate(startDate), trackedSince);
@@ -71,11 +59,8 @@ export function resolveEditedSchedule(editedInput: ScheduleInput, edit: Schedule
     previous.firstDoseTime === input.firstDoseTime;
   if (!continuesDoseCount) return resolveFromAnchor(input, startsAt, todayBoundary.date);
 
-  const from = getLaterDateTime(edit.countFrom, startsAt);
-  const usedDoseCount = countUsedDoses(previous, from) + countDroppedLoggedDoses(input, edit);
-  const isStillFinished =
-    input.end.kind === 'doses' &&
-    input.end.doseCount <= usedDoseCount &&
-    listRemainingCountedDoses(previous, from).length === 0;
-  return { ...input, startsAt, endsAt: isStillFinished ? previous.endsAt : resolveEnd(input, { from, usedDoseCount }) };
+  const from = getLaterDateTime(countOrigin.from, startsAt);
+  const endsAt = resolveEnd(input, { ...countOrigin, from });
+  const hasEnded = (end: LocalDateTime | null): boolean => end !== null && isEarlier(end, from);
+  return { ...input, startsAt, endsAt: hasEnded(endsAt) && hasEnded(previous.endsAt) ? previous.endsAt : endsAt };
 }

@@ -77,6 +77,8 @@ export interface Pause {
   startDate: CalendarDate;
   /** The schedule's position when it stopped: doses from here on had not been logged. */
   stoppedAt: LocalDateTime;
+  /** For a course counted in doses, how many it had used by then; otherwise 0. */
+  usedDoseCount: number;
   /** The planned resumption, or null until the user resumes. */
   resumption: { date: CalendarDate; mode: ResumeMode } | null;
 }
