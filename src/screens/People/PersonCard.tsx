@@ -1,0 +1,104 @@
+import Bell from 'lucide-react-native/icons/bell';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Card } from '../../components/Card';
+import { MedicationIcon } from '../../components/MedicationIcon';
+import { PersonAvatar } from '../../components/PersonAvatar';
+import { ProgressRing } from '../../components/ProgressRing';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useDateFormatter } from '../../components/useDateFormatter';
+import { getDayProgress } from '../../domain/dose/dayProgress';
+import { describeMedicationCount, describeRestOfDay, listDosesToLog } from '../../domain/overview/describePerson';
+import type { PersonOverview } from '../../domain/overview/overview';
+import { formatCount } from '../../domain/text/phrases';
+import type { Instant } from '../../domain/time/instant';
+import { useNow } from '../../queries/useNow';
+import { createStyles } from '../../theme/createStyles';
+import { RADIUS, SPACING } from '../../theme/layout';
+import { useTheme } from '../../theme/theme';
+import { BadgeList, type BadgeContent } from '../medications/BadgeList';
+import { MARK_APPEARANCES } from '../medications/markAppearances';
+
+/** One row on the narrowest phone. */
+const MAX_TILE_COUNT = 6;
+const TILE_SIZE = 36;
+
+function listBadges({ person, currentMedications, doses }: PersonOverview, now: Instant): BadgeContent[] {
+  const badges: BadgeContent[] = [];
+  const unloggedCount = listDosesToLog(doses, now).length;
+  if (unloggedCount > 0)
+    badges.push({ icon: Bell, tone: 'primary', label: `${formatCount(unloggedCount, 'dose')} to log` });
+  const lowCount = currentMedications.filter(({ forecast }) => forecast?.isLow).length;
+  if (lowCount > 0) badges.push({ ...MARK_APPEARANCES.lowSupply, label: `${lowCount} running low` });
+  if (!person.areRemindersOn) badges.push({ ...MARK_APPEARANCES.remindersOff, label: 'Reminders off' });
+  return badges;
+}
+
+export function PersonCard({ overview, onPress }: { overview: PersonOverview; onPress: () => void }): ReactElement {
+  const styles = useStyles();
+  const { isLargeText } = useTheme();
+  const formatter = useDateFormatter();
+  const now = useNow();
+  const { person, currentMedications, doses } = overview;
+  const { loggedCount, doseCount } = getDayProgress(doses);
+  const medicationCount = describeMedicationCount(overview);
+  const restOfDay = currentMedications.length > 0 ? describeRestOfDay(doses, now, formatter) : null;
+  const badges = listBadges(overview, now);
+  const iconCount = currentMedications.length > MAX_TILE_COUNT ? MAX_TILE_COUNT - 1 : currentMedications.length;
+  const progress = doseCount > 0 ? `${loggedCount} of ${formatCount(doseCount, 'dose')} logged today` : null;
+  const labelParts = [person.name, medicationCount, progress, restOfDay, ...badges.map(({ label }) => label)];
+
+  const titles = (
+    <View style={styles.titles}>
+      <Text variant="section">{person.name}</Text>
+      <Text variant="secondary">{medicationCount}</Text>
+    </View>
+  );
+  return (
+    <Touchable aria-label={labelParts.filter(Boolean).join(', ')} onPress={onPress}>
+      <Card>
+        <View style={styles.header}>
+          <PersonAvatar person={person} />
+          {!isLargeText && titles}
+          {doseCount > 0 && (
+            <ProgressRing progress={loggedCount / doseCount} size={isLargeText ? 72 : 52} strokeWidth={4}>
+              <Text variant="label" weight="bold" color="text" maxScale={isLargeText ? 1.5 : 1.1}>
+                {`${loggedCount}/${doseCount}`}
+              </Text>
+            </ProgressRing>
+          )}
+        </View>
+        {isLargeText && titles}
+        {iconCount > 0 && (
+          <View style={styles.tiles}>
+            {currentMedications.slice(0, iconCount).map(({ medication }) => (
+              <MedicationIcon key={medication.id} {...medication.appearance} size={TILE_SIZE} />
+            ))}
+            {iconCount < currentMedications.length && (
+              <View style={styles.overflowTile}>
+                <Text variant="label" weight="bold" maxScale={1.2}>{`+${currentMedications.length - iconCount}`}</Text>
+              </View>
+            )}
+          </View>
+        )}
+        {restOfDay !== null && <Text variant="secondary">{restOfDay}</Text>}
+        <BadgeList badges={badges} />
+      </Card>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors, isLargeText }) => ({
+  header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.md },
+  titles: isLargeText ? {} : { flex: 1 },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  overflowTile: {
+    width: TILE_SIZE,
+    height: TILE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.small,
+    backgroundColor: colors.surfaceMuted,
+  },
+}));
