@@ -1,30 +1,30 @@
 import { createNextDayFinder } from '../schedule/recurrence';
 import type { SlotVersion } from '../schedule/slotVersion';
 import { listDates, toEpochDay, type CalendarDate, type DateRange } from '../time/calendarDate';
-import type { ClockTime } from '../time/clockTime';
-import { toInstant, toLocalDateTime, type Instant } from '../time/instant';
+import { getHour, getMinute, type ClockTime } from '../time/clockTime';
+import { HOUR_MS, MINUTE_MS, toInstant, toLocalDateTime, type Instant } from '../time/instant';
 import { getScheduledDoseId, type DayPosition, type Dose, type DoseRecord } from './dose';
-
-interface ResolvedTime {
-  time: ClockTime;
-  scheduledAt: Instant;
-}
 
 interface DayBucket {
   date: CalendarDate;
-  /** Doses share a few times a day, and resolving one is the costliest step. */
-  resolvedTimes: Map<ClockTime, ResolvedTime>;
+  startsAt: Instant;
+  /** True when DST begins or ends on this date, so that a clock time is not a fixed distance from midnight. */
+  hasOffsetChange: boolean;
+  doses: Dose[];
+  records: DoseRecord[];
 }
 
-function resolveTime({ date, resolvedTimes }: DayBucket, time: ClockTime): ResolvedTime {
-  const cachedTime = resolvedTimes.get(time);
-  if (cachedTime) return cachedTime;
+function createDayBucket(date: CalendarDate): DayBucket {
+  const startsAt = toInstant({ date, time: '00:00' });
+  const hasOffsetChange = toInstant({ date, time: '23:59' }) - startsAt !== 24 * HOUR_MS - MINUTE_MS;
+  return { date, startsAt, hasOffsetChange, doses: [], records: [] };
+}
+
+function resolveTime(date: CalendarDate, time: ClockTime): Pick<Dose, 'time' | 'scheduledAt'> {
   const scheduledAt = toInstant({ date, time });
   // The reading differs from `time` only when DST skips that time.
   const reading = toLocalDateTime(scheduledAt);
-  const resolvedTime = { time: reading.date === date ? reading.time : time, scheduledAt };
-  resolvedTimes.set(time, resolvedTime);
-  return resolvedTime;
+  return { time: reading.date === date ? reading.time : time, scheduledAt };
 }
 
 function createPositionFinder({ recurrence, course }: SlotVersion): (epochDay: number) => DayPosition | null {
@@ -41,13 +41,9 @@ function createPositionFinder({ recurrence, course }: SlotVersion): (epochDay: n
   return (epochDay) => ({ dayNumber: epochDay - firstEpochDay + 1, dayCount: course.dayCount });
 }
 
-function addOccurrences(
-  dosesById: Map<string, Dose>,
-  version: SlotVersion,
-  days: DayBucket[],
-  fromEpochDay: number,
-): void {
-  const { slotId, medicationId, personId, name, strength, quantity, unit, validFrom, validUntil } = version;
+function addOccurrences(version: SlotVersion, days: DayBucket[], fromEpochDay: number): void {
+  const { slotId, medicationId, personId, name, strength, quantity, unit, time, validFrom, validUntil } = version;
+  const timeOfDayMs = getHour(time) * HOUR_MS + getMinute(time) * MINUTE_MS;
   const findNextDay = createNextDayFinder(version.recurrence);
   const findPosition = createPositionFinder(version);
   const lastEpochDay = validUntil === null ? Infinity : toEpochDay(validUntil);
@@ -56,16 +52,15 @@ function addOccurrences(
   for (; epochDay <= lastEpochDay; epochDay = findNextDay(epochDay + 1)) {
     const day = days[epochDay - fromEpochDay];
     if (day === undefined) return;
-    const id = getScheduledDoseId(slotId, day.date);
-    const { time, scheduledAt } = resolveTime(day, version.time);
-    dosesById.set(id, {
-      id,
+    const resolvedTime = day.hasOffsetChange ? resolveTime(day.date, time) : null;
+    day.doses.push({
+      id: getScheduledDoseId(slotId, day.date),
       slotId,
       medicationId,
       personId,
       date: day.date,
-      time,
-      scheduledAt,
+      time: resolvedTime?.time ?? time,
+      scheduledAt: resolvedTime?.scheduledAt ?? day.startsAt + timeOfDayMs,
       name,
       strength,
       quantity,
@@ -98,11 +93,19 @@ function joinRecord(record: DoseRecord, occurrence: Dose | undefined): Dose {
   };
 }
 
-function compareDoses(first: Dose, second: Dose): number {
-  if (first.date !== second.date) return first.date < second.date ? -1 : 1;
+type SortKey = Pick<Dose, 'time' | 'name' | 'slotId'> & { id?: string };
+
+function compareWithinDay(first: SortKey, second: SortKey): number {
   if (first.time !== second.time) return first.time < second.time ? -1 : 1;
   if (first.name !== second.name) return first.name < second.name ? -1 : 1;
-  return first.id < second.id ? -1 : 1;
+  return (first.slotId ?? first.id ?? '') < (second.slotId ?? second.id ?? '') ? -1 : 1;
+}
+
+function listDayDoses({ doses, records, hasOffsetChange }: DayBucket): Dose[] {
+  if (records.length === 0 && !hasOffsetChange) return doses;
+  const dosesById = new Map(doses.map((dose) => [dose.id, dose]));
+  for (const record of records) dosesById.set(record.id, joinRecord(record, dosesById.get(record.id)));
+  return [...dosesById.values()].sort(compareWithinDay);
 }
 
 /**
@@ -110,15 +113,12 @@ function compareDoses(first: Dose, second: Dose): number {
  * versions in force on each date, and always lists a stored record, whatever the schedule now says.
  */
 export function listDoses(versions: readonly SlotVersion[], records: readonly DoseRecord[], range: DateRange): Dose[] {
-  const days = listDates(range).map((date): DayBucket => ({ date, resolvedTimes: new Map() }));
+  const days = listDates(range).map(createDayBucket);
+  const daysByDate = new Map(days.map((day) => [day.date, day]));
   const fromEpochDay = toEpochDay(range.from);
-  const dosesById = new Map<string, Dose>();
 
-  for (const version of versions) addOccurrences(dosesById, version, days, fromEpochDay);
-  for (const record of records) {
-    if (record.date >= range.from && record.date <= range.to) {
-      dosesById.set(record.id, joinRecord(record, dosesById.get(record.id)));
-    }
-  }
-  return [...dosesById.values()].sort(compareDoses);
+  // Sorting the versions leaves each day in order, unless a record or DST gives one of its doses another time.
+  for (const version of [...versions].sort(compareWithinDay)) addOccurrences(version, days, fromEpochDay);
+  for (const record of records) daysByDate.get(record.date)?.records.push(record);
+  return days.flatMap(listDayDoses);
 }

@@ -2,7 +2,7 @@ import { addDays, type CalendarDate } from '../time/calendarDate';
 import type { LocalDateTime } from '../time/instant';
 import { isAfterMidnight } from '../time/period';
 import { EVERY_DAY } from '../time/weekdays';
-import type { Schedule, ScheduleInput, Slot, TaperStep } from './schedule';
+import type { CourseEnd, Pattern, Schedule, ScheduleInput, Slot, TaperStep } from './schedule';
 import { clipFrom, clipThrough, type SlotRule } from './slotRule';
 import type { Recurrence } from './slotVersion';
 
@@ -23,7 +23,13 @@ export function listDatedTaperSteps(steps: readonly TaperStep[], anchorDate: Cal
 }
 
 /** Returns true when the schedule counts days or doses from its `anchorDate`. */
-export function countsFromAnchor({ pattern, end }: Pick<ScheduleInput, 'pattern' | 'end'>): boolean {
+export function countsFromAnchor({
+  pattern,
+  end,
+}: {
+  pattern: Pick<Pattern, 'kind'>;
+  end: Pick<CourseEnd, 'kind'>;
+}): boolean {
   return ['interval', 'alternating', 'cycle', 'taper'].includes(pattern.kind) || ['days', 'doses'].includes(end.kind);
 }
 
