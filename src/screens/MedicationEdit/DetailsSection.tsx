@@ -20,15 +20,20 @@ export function DetailsSection(): ReactElement {
       <SectionHeader title="Optional details" />
       <ListGroup>
         <View>
-          <FormTextField name="directions" label="Directions" placeholder="As on the label" multiline />
+          <FormTextField name="directions" label="Directions" placeholder="Add the directions on the label" multiline />
           <DirectionsOffer />
         </View>
         <ScannedSelectField field="route" label="Route" options={ROUTE_OPTIONS} value={route} onChange={setRoute} />
         <FormTextField name="purpose" label="Purpose" placeholder="Such as blood pressure" />
-        <FormTextField name="prescriber" label="Prescriber" placeholder="Doctor or clinic" autoCapitalize="words" />
+        <FormTextField
+          name="prescriber"
+          label="Prescriber"
+          placeholder="Add a doctor or clinic"
+          autoCapitalize="words"
+        />
         <AppearanceField />
         <FormSwitchRow name="areRemindersOn" title="Reminders" subtitle="A notification at each dose time" />
-        <FormTextField name="notes" label="Notes" placeholder="Anything else to remember" multiline />
+        <FormTextField name="notes" label="Notes" placeholder="Add a note" multiline />
       </ListGroup>
     </>
   );

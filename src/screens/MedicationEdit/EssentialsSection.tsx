@@ -43,7 +43,7 @@ export function EssentialsSection(): ReactElement {
         <FormTextField
           name="name"
           label="Name"
-          placeholder="As on the label"
+          placeholder="Type the name on the label"
           autoCorrect={false}
           autoComplete="off"
           returnKeyType="next"

@@ -59,7 +59,7 @@ export function MedicationEditor({ title, initialValues, isRestored }: Medicatio
     const isConfirmed = await dialog.confirm({
       title: `Mark ${submission.input.details.name} as past?`,
       message: `It ends today and its reminders stop. Its history is kept${isDirty ? ', and so are your changes' : ''}.`,
-      confirmLabel: 'Mark as past',
+      confirmLabel: 'Yes, mark as past',
     });
     if (isConfirmed) save({ ...submission, shouldMarkPast: true });
   }

@@ -50,7 +50,7 @@ export function ScheduleSummary(): ReactElement {
     >
       {!isLargeText && <Icon icon={CalendarCheck} color={color} />}
       <View accessible role="status" style={styles.texts}>
-        <Text variant="secondary" weight="bold" color={color} maxScale={MAX_TEXT_SCALE}>
+        <Text variant="secondary" weight="semibold" color={color} maxScale={MAX_TEXT_SCALE}>
           {`${sentence}.`}
         </Text>
         {lines.map((line) => (

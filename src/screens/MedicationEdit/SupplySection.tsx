@@ -20,7 +20,7 @@ function SupplyCountField({ unit }: { unit: DoseUnit }): ReactElement {
   return (
     <TextField
       label="Supply on hand"
-      placeholder="How much is left"
+      placeholder="Add what is left"
       keyboardType="decimal-pad"
       value={text}
       hint={isStoredCountHidden ? `It was ${formatQuantity(storedCount, field.value.unit)}. Count again.` : undefined}
@@ -50,18 +50,23 @@ export function SupplySection(): ReactElement {
         <FormTextField
           name="dispensedQuantity"
           label="Dispensed quantity"
-          placeholder="In one fill"
+          placeholder="Add the amount in one fill"
           keyboardType="decimal-pad"
           trailing={<Text color="textSecondary">{getUnitLabel(unit, 2)}</Text>}
         />
         <FormTextField
           name="rxNumber"
           label="Rx number"
-          placeholder="As on the label"
+          placeholder="Add the number on the label"
           autoCapitalize="characters"
           autoCorrect={false}
         />
-        <FormTextField name="pharmacyPhone" label="Pharmacy phone" placeholder="For refills" keyboardType="phone-pad" />
+        <FormTextField
+          name="pharmacyPhone"
+          label="Pharmacy phone"
+          placeholder="Add a number for refills"
+          keyboardType="phone-pad"
+        />
       </ListGroup>
     </>
   );

@@ -16,6 +16,7 @@ interface SaveRequest extends Submission {
 const EDIT_START_QUESTION = {
   title: 'When does this change start?',
   message: 'A dose is already logged today. Starting today adds another dose to today’s list.',
+  cancelLabel: 'Keep editing',
   options: [
     { value: 'tomorrow', label: 'Start tomorrow' },
     { value: 'today', label: 'Start today' },

@@ -33,6 +33,9 @@ export function CourseFields({ values, ...props }: ScheduleProps & { values: Sta
   const { today, stored } = context;
   const { kind } = schedule.pattern;
 
+  const dayOneHint = kind === null ? undefined : DAY_ONE_HINTS[kind];
+  // A new course with no counted pattern simply counts from its start date.
+  const isDayOneImplied = stored === null && dayOneHint === undefined && schedule.anchorDate === null;
   const now = useNow();
   const firstDoseSlots = kind === 'asNeeded' ? [] : listFirstDoseSlots(values, context, now);
   const firstDoseTime = getFirstDoseTime(values, context) ?? '00:00';
@@ -52,10 +55,10 @@ export function CourseFields({ values, ...props }: ScheduleProps & { values: Sta
           subtitle="Lists the doses since then, so you can log them"
         />
       )}
-      {hasDayOne(schedule) && (
+      {hasDayOne(schedule) && !isDayOneImplied && (
         <DateField
           label="Day 1"
-          hint={DAY_ONE_HINTS[kind ?? 'daily'] ?? 'The course counts from this day.'}
+          hint={dayOneHint ?? 'The course counts from this day.'}
           value={getAnchorDate(values, context)}
           today={today}
           onChange={(anchorDate) => onChange({ ...schedule, anchorDate })}

@@ -1,25 +1,25 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { ListGroup } from '../../../components/Card';
-import { Chip } from '../../../components/Chip';
 import { ListRow } from '../../../components/ListRow';
+import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Sheet } from '../../../components/Sheet';
 import type { Pattern } from '../../../domain/schedule/schedule';
 
 type Kind = Pattern['kind'];
 
-const COMMON_KINDS: { kind: Kind; label: string }[] = [
-  { kind: 'daily', label: 'Daily' },
-  { kind: 'weekdays', label: 'Some days' },
-  { kind: 'asNeeded', label: 'As needed' },
+const SEGMENTS: { value: Kind | 'other'; label: string }[] = [
+  { value: 'daily', label: 'Daily' },
+  { value: 'weekdays', label: 'Some days' },
+  { value: 'asNeeded', label: 'As needed' },
+  { value: 'other', label: 'Other' },
 ];
 
 const OTHER_KINDS: { kind: Kind; label: string; description: string }[] = [
-  { kind: 'interval', label: 'Interval', description: 'Every other day, or every few days or weeks' },
+  { kind: 'interval', label: 'Interval', description: 'Every few days or weeks' },
   { kind: 'alternating', label: 'Alternating', description: 'One quantity one day, another the next' },
   { kind: 'cycle', label: 'Cycle', description: 'Days on, then days off' },
   { kind: 'monthly', label: 'Monthly', description: 'On one date each month' },
-  { kind: 'taper', label: 'Taper', description: 'The quantity steps down or up over time' },
+  { kind: 'taper', label: 'Taper', description: 'The quantity steps down or up' },
 ];
 
 interface KindPickerProps {
@@ -31,17 +31,25 @@ export function KindPicker({ value, onChange }: KindPickerProps): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const otherKind = OTHER_KINDS.find(({ kind }) => kind === value);
   return (
-    <View style={styles.row}>
-      {COMMON_KINDS.map(({ kind, label }) => (
-        <Chip key={kind} role="radio" label={label} isSelected={kind === value} onPress={() => onChange(kind)} />
-      ))}
-      <Chip
-        label={otherKind?.label ?? 'More'}
-        accessibilityLabel={otherKind ? `More schedules, ${otherKind.label} selected` : 'More schedules'}
-        isSelected={otherKind !== undefined}
-        onPress={() => setIsSheetOpen(true)}
+    <>
+      <SegmentedControl
+        label="Kind of schedule"
+        options={SEGMENTS}
+        value={otherKind ? 'other' : value}
+        onChange={(segment) => (segment === 'other' ? setIsSheetOpen(true) : onChange(segment))}
       />
-      <Sheet title="More schedules" isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)}>
+      {otherKind && (
+        <ListGroup>
+          <ListRow
+            title={otherKind.label}
+            titleWeight="bold"
+            subtitle={otherKind.description}
+            accessibilityLabel={`Kind of schedule, ${otherKind.label}`}
+            onPress={() => setIsSheetOpen(true)}
+          />
+        </ListGroup>
+      )}
+      <Sheet title="Other schedules" isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)}>
         <ListGroup>
           {OTHER_KINDS.map(({ kind, label, description }) => (
             <ListRow
@@ -49,6 +57,7 @@ export function KindPicker({ value, onChange }: KindPickerProps): ReactElement {
               title={label}
               titleWeight="bold"
               subtitle={description}
+              accessibilityLabel={`${label}, ${description}`}
               onPress={() => {
                 setIsSheetOpen(false);
                 onChange(kind);
@@ -57,8 +66,6 @@ export function KindPicker({ value, onChange }: KindPickerProps): ReactElement {
           ))}
         </ListGroup>
       </Sheet>
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({ row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 } });

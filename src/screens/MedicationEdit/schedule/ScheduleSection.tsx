@@ -1,16 +1,13 @@
 import type { ReactElement } from 'react';
 import { get, useController, useWatch } from 'react-hook-form';
-import { ListGroup } from '../../../components/Card';
 import { FieldError } from '../../../components/FieldError';
 import { SectionHeader } from '../../../components/SectionHeader';
-import { SelectField } from '../../../components/SelectField';
 import { Text } from '../../../components/Text';
 import type { EditorValues } from '../../../domain/editor/editorValues';
 import { getAnchorDate } from '../../../domain/editor/scheduleStart';
-import { DOSE_UNITS, getUnitLabel } from '../../../domain/medication/quantity';
 import { useEditorSession } from '../editorSession';
 import { ScanMark } from '../fields/ScanMark';
-import { AsNeededFields } from './AsNeededFields';
+import { DoseFields } from './DoseFields';
 import { CourseFields } from './CourseFields';
 import { FrequencyFields } from './FrequencyFields';
 import { KindPicker } from './KindPicker';
@@ -18,8 +15,6 @@ import { PatternFields } from './PatternFields';
 import type { ScheduleProps } from './scheduleProps';
 import { SlotList } from './SlotList';
 import { TaperSteps } from './TaperSteps';
-
-const UNIT_OPTIONS = DOSE_UNITS.map((unit) => ({ value: unit, label: getUnitLabel(unit, 2) }));
 
 export function ScheduleSection(): ReactElement {
   const { context } = useEditorSession();
@@ -50,19 +45,9 @@ export function ScheduleSection(): ReactElement {
       {kind === 'taper' && <TaperSteps {...props} anchorDate={getAnchorDate(values, context)} />}
       {hasTimes && <FrequencyFields {...props} />}
       {hasTimes && <SlotList {...props} />}
-      {kind === 'asNeeded' && <AsNeededFields {...props} />}
+      {kind === 'asNeeded' && <DoseFields {...props} />}
       {kind !== null && <CourseFields {...props} values={values} />}
-      {kind !== null && (
-        <ListGroup>
-          <SelectField
-            label="Doses are counted in"
-            options={UNIT_OPTIONS}
-            value={schedule.unit}
-            onChange={(unit) => props.onChange({ ...schedule, unit })}
-          />
-        </ListGroup>
-      )}
-      {hasTimes && <AsNeededFields {...props} />}
+      {hasTimes && <DoseFields {...props} />}
     </>
   );
 }

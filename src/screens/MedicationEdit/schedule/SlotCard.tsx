@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Card } from '../../../components/Card';
 import { FieldError } from '../../../components/FieldError';
 import { Text } from '../../../components/Text';
 import type { SlotValues } from '../../../domain/editor/editorValues';
 import { changeSlot } from '../../../domain/editor/slotChanges';
+import { getUnitLabel } from '../../../domain/medication/quantity';
 import { SPACING } from '../../../theme/layout';
+import { useTheme } from '../../../theme/theme';
 import type { ScheduleProps } from './scheduleProps';
 import { SlotTime } from './SlotTime';
 import { QuantityStepper } from './steppers';
@@ -18,10 +21,18 @@ interface SlotCardProps extends ScheduleProps {
 
 type QuantityField = 'quantity' | 'alternateQuantity';
 
+/** Decided for all cards alike, so that they do not wrap differently from one another. */
+const ONE_ROW_LIMITS = { minScreenWidth: 390, maxUnitLength: 8 };
+
 export function SlotCard({ schedule, onChange, getError, slot, index }: SlotCardProps): ReactElement {
   const { kind } = schedule.pattern;
   const slotName = `time ${index + 1}`;
   const hasOneQuantity = kind !== 'taper' && kind !== 'alternating';
+  const { width } = useSafeAreaFrame();
+  const { fontScale } = useTheme();
+  const isQuantityBesideTime =
+    width / fontScale >= ONE_ROW_LIMITS.minScreenWidth &&
+    getUnitLabel(schedule.unit, 2).length <= ONE_ROW_LIMITS.maxUnitLength;
   const change = (changes: Partial<SlotValues>): void => onChange(changeSlot(schedule, slot.id, changes));
   const renderError = (field: keyof SlotValues): ReactElement => (
     <FieldError message={getError(`slots.${index}.${field}`)} />
@@ -38,12 +49,14 @@ export function SlotCard({ schedule, onChange, getError, slot, index }: SlotCard
     );
   }
 
-  function renderAlternatingRow(field: QuantityField, days: string): ReactElement {
+  function renderQuantityRow(field: QuantityField, label: string): ReactElement {
     return (
       <>
         <View style={styles.row}>
-          <Text aria-hidden style={styles.days}>{`Days ${days}`}</Text>
-          {renderStepper(field, `Quantity on days ${days}`)}
+          <Text aria-hidden style={styles.label}>
+            {label}
+          </Text>
+          {renderStepper(field, label)}
         </View>
         {renderError(field)}
       </>
@@ -54,12 +67,12 @@ export function SlotCard({ schedule, onChange, getError, slot, index }: SlotCard
     <Card style={styles.card}>
       <View style={styles.row}>
         <SlotTime slotName={slotName} value={slot.time} onChange={(time) => change({ time })} />
-        {hasOneQuantity && renderStepper('quantity', 'Quantity')}
+        {hasOneQuantity && isQuantityBesideTime && renderStepper('quantity', 'Quantity')}
       </View>
       {renderError('time')}
-      {hasOneQuantity && renderError('quantity')}
-      {kind === 'alternating' && renderAlternatingRow('quantity', '1, 3, 5…')}
-      {kind === 'alternating' && renderAlternatingRow('alternateQuantity', '2, 4, 6…')}
+      {hasOneQuantity && (isQuantityBesideTime ? renderError('quantity') : renderQuantityRow('quantity', 'Quantity'))}
+      {kind === 'alternating' && renderQuantityRow('quantity', 'Days 1, 3, 5…')}
+      {kind === 'alternating' && renderQuantityRow('alternateQuantity', 'Days 2, 4, 6…')}
       {kind === 'weekdays' && (
         <WeekdayPicker
           slotName={slotName}
@@ -75,5 +88,5 @@ export function SlotCard({ schedule, onChange, getError, slot, index }: SlotCard
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm, padding: SPACING.md },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', rowGap: SPACING.sm },
-  days: { flexGrow: 1, paddingLeft: SPACING.xs },
+  label: { flexGrow: 1, paddingLeft: SPACING.xs },
 });

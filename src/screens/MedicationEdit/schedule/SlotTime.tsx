@@ -53,7 +53,7 @@ export function SlotTime({ slotName, value, onChange }: SlotTimeProps): ReactEle
         style={styles.time}
       >
         <Text variant="label">{PERIOD_LABELS[period]}</Text>
-        <Text variant="section" color="primary">
+        <Text variant="item" color="primary">
           {formatTime(value)}
         </Text>
       </Touchable>

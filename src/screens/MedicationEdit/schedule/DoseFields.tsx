@@ -1,14 +1,18 @@
 import type { ReactElement } from 'react';
 import { ListGroup } from '../../../components/Card';
+import { SelectField } from '../../../components/SelectField';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { TextField } from '../../../components/TextField';
 import type { ScheduleValues } from '../../../domain/editor/editorValues';
+import { DOSE_UNITS, getUnitLabel } from '../../../domain/medication/quantity';
 import type { ScheduleProps } from './scheduleProps';
 import { ControlRow, QuantityStepper } from './steppers';
 
+const UNIT_OPTIONS = DOSE_UNITS.map((unit) => ({ value: unit, label: getUnitLabel(unit, 2) }));
 const QUANTITY_LABEL = 'Each dose';
 
-export function AsNeededFields({ schedule, onChange, getError }: ScheduleProps): ReactElement {
+/** The unit of every dose, and the as-needed rule. */
+export function DoseFields({ schedule, onChange, getError }: ScheduleProps): ReactElement {
   const { asNeeded, pattern, unit } = schedule;
   const hasSchedule = pattern.kind !== 'asNeeded';
   const isOn = !hasSchedule || asNeeded.isBesideSchedule;
@@ -16,6 +20,12 @@ export function AsNeededFields({ schedule, onChange, getError }: ScheduleProps):
     onChange({ ...schedule, asNeeded: { ...asNeeded, ...changes } });
   return (
     <ListGroup>
+      <SelectField
+        label="Doses are counted in"
+        options={UNIT_OPTIONS}
+        value={unit}
+        onChange={(chosenUnit) => onChange({ ...schedule, unit: chosenUnit })}
+      />
       {hasSchedule && (
         <SwitchRow
           title="Also as needed"
@@ -36,7 +46,7 @@ export function AsNeededFields({ schedule, onChange, getError }: ScheduleProps):
       )}
       {isOn && (
         <TextField
-          label="Most doses in 24 hours"
+          label="Maximum doses in 24 hours"
           placeholder="Optional"
           keyboardType="number-pad"
           value={asNeeded.maxDosesPer24Hours}
@@ -46,7 +56,7 @@ export function AsNeededFields({ schedule, onChange, getError }: ScheduleProps):
       )}
       {isOn && (
         <TextField
-          label="Fewest hours between doses"
+          label="Minimum hours between doses"
           placeholder="Optional"
           hint="Take these limits from the label or the doctor. The app has none of its own."
           keyboardType="decimal-pad"
