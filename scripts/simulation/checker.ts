@@ -2,7 +2,7 @@ import type { PresentedNotification } from '../../dev/standIns/notificationSyste
 import { groupBy } from '../../src/domain/reminder/collections';
 import type { NotificationContent } from '../../src/domain/reminder/notificationRequest';
 import { countNamedPlanRequests } from './namedPlanSize';
-import { isFollowUp, readNotification, type ReminderKind } from './readNotification';
+import { formatDueTime, isFollowUp, readNotification, type ReminderKind } from './readNotification';
 import type { Reference, ReferenceDose } from './reference';
 import { DAY_MS, MINUTE_MS } from './regimen';
 import { createTally, type Platform } from './tally';
@@ -75,7 +75,13 @@ export class Checker {
       ({ instant }) => instant > after && instant <= through,
     );
     const unmet = groupBy(expectations, ({ kind, instant, dose }) =>
-      [kind, instant, dose.medication.person.name, dose.line].join(),
+      [
+        kind,
+        instant,
+        dose.medication.person.name,
+        kind === 'dose' ? '' : formatDueTime(dose.instant),
+        dose.line,
+      ].join(),
     );
     const checks = new Set<string>();
     for (const notification of deliveries) this.matchDelivery(notification, unmet, checks);
@@ -118,7 +124,9 @@ export class Checker {
       return;
     }
     const doses = reading.lines.flatMap((line) => {
-      const expectation = unmet.get([reading.kind, deliveredAt, reading.personName, line].join())?.pop();
+      const expectation = unmet
+        .get([reading.kind, deliveredAt, reading.personName, reading.dueTime, line].join())
+        ?.pop();
       if (expectation === undefined) countFalse(line);
       return expectation?.dose ?? [];
     });

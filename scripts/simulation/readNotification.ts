@@ -3,7 +3,8 @@ import type { NotificationContent } from '../../src/domain/reminder/notification
 export type ReminderKind = 'dose' | 'snooze' | 'followUp';
 
 type Reading =
-  | { kind: ReminderKind; personName: string; lines: string[] }
+  /** `dueTime` is empty for a notification that comes at the dose's own time. */
+  | { kind: ReminderKind; personName: string; dueTime: string; lines: string[] }
   | { kind: 'check'; personNames: string[] }
   | { kind: 'supply'; medicationNames: string[] }
   | { kind: 'other' };
@@ -19,8 +20,13 @@ export function readNotification(notification: NotificationContent): Reading {
   }
   const personName = title.split(' — ')[1];
   if (personName === undefined) return { kind: 'other' };
-  const allLines = body.replaceAll('\u00A0', ' ').split('\n');
-  const lines = allLines.filter((line) => !line.startsWith('Due at'));
-  if (isFollowUp(notification)) return { kind: 'followUp', personName, lines };
-  return { kind: lines.length < allLines.length ? 'snooze' : 'dose', personName, lines };
+  const [doseText = '', dueTime = ''] = body.replaceAll('\u00A0', ' ').split('\nDue at ');
+  const laterKind = isFollowUp(notification) ? 'followUp' : 'snooze';
+  return { kind: dueTime === '' ? 'dose' : laterKind, personName, dueTime, lines: doseText.split('\n') };
+}
+
+export function formatDueTime(instant: number): string {
+  const date = new Date(instant);
+  const hour = date.getHours();
+  return `${hour % 12 || 12}:${String(date.getMinutes()).padStart(2, '0')} ${hour < 12 ? 'AM' : 'PM'}`;
 }
