@@ -1,8 +1,10 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ScrollView, View } from 'react-native';
 import { renderComponent } from '../../test/renderComponent';
+import { Button } from './Button';
 import { FormScreen } from './FormScreen';
 import { TextField } from './TextField';
+import { useToast } from './ToastProvider';
 
 function buildForm(submitCount, error) {
   return (
@@ -21,4 +23,17 @@ it('scrolls to just above the topmost error after a submit', async () => {
   screen.rerender(buildForm(1, 'This is required.'));
 
   await waitFor(() => expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith(expect.objectContaining({ y: 360 })));
+});
+
+it('hides the toast of the previous screen', () => {
+  function PreviousScreen() {
+    const toast = useToast();
+    return <Button label="Taken" onPress={() => toast.show({ message: 'Warfarin taken' })} />;
+  }
+  renderComponent(<PreviousScreen />);
+  fireEvent.press(screen.getByRole('button', { name: 'Taken' }));
+
+  screen.rerender(buildForm(0, undefined));
+
+  expect(screen.queryByText('Warfarin taken')).toBeNull();
 });

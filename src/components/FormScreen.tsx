@@ -10,6 +10,7 @@ import { SPACING } from '../theme/layout';
 import { ErrorViewsContext } from './FieldError';
 import { Screen, SCREEN_CONTENT_STYLE, ScreenFooter } from './Screen';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { useToastDismissal } from './ToastProvider';
 import { useBottomInset } from './useBottomInset';
 
 type ViewInstance = ComponentRef<typeof View>;
@@ -36,6 +37,7 @@ export function FormScreen({ footer, submitCount = 0, children, ...headerProps }
   const contentRef = useRef<ViewInstance>(null);
   const [errorViews] = useState(() => new Set<ViewInstance>());
   const [footerHeight, setFooterHeight] = useState(0);
+  useToastDismissal();
 
   useEffect(() => {
     const content = contentRef.current;

@@ -11,7 +11,7 @@ import { ModalLayer } from './ModalLayer';
 import { Overlay } from './OverlayProvider';
 import { Reveal } from './Reveal';
 import { Text } from './Text';
-import { useToast } from './ToastProvider';
+import { useToastDismissal } from './ToastProvider';
 
 interface SheetPanelProps {
   title: string;
@@ -38,9 +38,7 @@ function SheetPanel({ title, onClose, footer, children }: SheetPanelProps): Reac
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const navigation = use(NavigationContext);
-  const toast = useToast();
-  // An earlier toast would cover the sheet's last rows.
-  useEffect(() => toast.hide(), [toast]);
+  useToastDismissal();
   useEffect(() => navigation?.addListener('blur', onClose), [navigation, onClose]);
   return (
     <ModalLayer role="dialog" label={title} onDismiss={onClose}>

@@ -1,4 +1,4 @@
-import { createContext, use, useState, type ReactElement, type ReactNode } from 'react';
+import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Toast, type ToastContent } from './Toast';
 
 interface Toasts {
@@ -27,4 +27,10 @@ export function useToast(): Toasts {
   const toasts = use(ToastContext);
   if (toasts === null) throw new Error('useToast requires a ToastProvider');
   return toasts;
+}
+
+/** Hides the visible toast on mount, for a view whose controls it would cover. */
+export function useToastDismissal(): void {
+  const { hide } = useToast();
+  useEffect(() => hide(), [hide]);
 }
