@@ -1,5 +1,6 @@
 import type { CoreServices } from '../src/services/services';
 import { loadSampleHousehold } from './sampleHousehold';
+import { loadEdgeCaseHousehold } from './samples/edgeCaseHousehold';
 import { loadBusyDay, loadCompleteDay, loadLongNames, loadNoMedications } from './samples/edgeHouseholds';
 import { loadReportHousehold } from './samples/reportHousehold';
 
@@ -12,6 +13,7 @@ interface Sample {
 /** The data sets that the `sample` URL parameter names. Each is loaded into an empty database. */
 export const SAMPLES: Record<string, Sample> = {
   reference: { label: 'Load sample household', load: loadSampleHousehold },
+  edgeCases: { label: 'Load edge cases', load: loadEdgeCaseHousehold },
   longNames: { label: 'Load long names', load: loadLongNames },
   busyDay: { label: 'Load 40 doses a day', load: loadBusyDay },
   completeDay: { label: 'Load a complete day', load: loadCompleteDay },

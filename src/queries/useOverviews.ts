@@ -1,5 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { readPersonOverviews } from '../database/readOverviews';
+import { readMedicationDetail, readPersonOverviews } from '../database/readOverviews';
+import type { MedicationDetail } from '../domain/overview/medicationDetail';
 import type { PersonOverview } from '../domain/overview/overview';
 import { getTodayBoundary } from '../domain/schedule/boundary';
 import { useServices } from '../services/ServicesContext';
@@ -13,6 +14,19 @@ export function usePersonOverviews(isSubscribed: boolean): UseQueryResult<Person
   return useDatabaseQuery(
     ['personOverviews', getTodayBoundary(useNow())],
     (sql) => readPersonOverviews(sql, clock.getNow()),
+    { isSubscribed, shouldKeepPreviousData: true },
+  );
+}
+
+/** The data is null when the medication no longer exists. */
+export function useMedicationDetail(
+  medicationId: string,
+  isSubscribed: boolean,
+): UseQueryResult<MedicationDetail | null> {
+  const { clock } = useServices();
+  return useDatabaseQuery(
+    ['medicationDetail', medicationId, getTodayBoundary(useNow())],
+    (sql) => readMedicationDetail(sql, medicationId, clock.getNow()),
     { isSubscribed, shouldKeepPreviousData: true },
   );
 }

@@ -5,6 +5,8 @@ import { countDaysBetween, getLaterDate } from '../time/calendarDate';
 import type { DateFormatter } from '../time/dateFormatter';
 import type { MedicationOverview } from './overview';
 
+export const UNVERIFIED_LABEL = 'From scan — verify';
+
 export type MedicationMarkKind = 'ended' | 'paused' | 'position' | 'lowSupply' | 'unverified' | 'remindersOff';
 
 export interface MedicationMark {
@@ -58,7 +60,7 @@ export function listMedicationMarks(overview: MedicationOverview, formatter: Dat
     { kind: 'paused', label: describePause(overview, formatter) },
     { kind: 'position', label: describePosition(overview, formatter) },
     { kind: 'lowSupply', label: describeLowSupply(overview) },
-    { kind: 'unverified', label: needsVerification(medication) ? 'From scan — verify' : null },
+    { kind: 'unverified', label: needsVerification(medication) ? UNVERIFIED_LABEL : null },
     { kind: 'remindersOff', label: isSilent ? 'Reminders off' : null },
   ];
   return marks.flatMap(({ kind, label }) => (label === null ? [] : { kind, label }));

@@ -4,23 +4,18 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { savePerson } from '../../actions/personActions';
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
 import { ListGroup } from '../../components/Card';
 import { FormScreen } from '../../components/FormScreen';
-import { Icon } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
 import { useDiscardConfirmation } from '../../components/useDiscardConfirmation';
-import { getUserMessage } from '../../domain/errors';
 import type { Person } from '../../domain/person/person';
 import { createPersonFormSchema, createPersonFormValues } from '../../domain/person/personForm';
 import type { PersonDetails } from '../../domain/person/personSchema';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/ServicesContext';
+import { ActionRow } from '../forms/ActionRow';
+import { SaveFooter } from '../forms/SaveFooter';
 import { useDeletion } from '../medications/useDeletion';
 import { PersonFields } from './PersonFields';
-
-const SAVE_FAILED_MESSAGE = 'This couldn’t be saved. What you typed is still here. Please try again.';
 
 export function PersonForm({
   navigation,
@@ -58,22 +53,15 @@ export function PersonForm({
       title={person ? 'Edit person' : 'New person'}
       onCancel={() => navigation.goBack()}
       submitCount={formState.submitCount}
-      footer={
-        <>
-          {saving.isError && <Banner kind="error" text={getUserMessage(saving.error, SAVE_FAILED_MESSAGE)} />}
-          <Button label="Save" isBusy={saving.isPending} isDisabled={saving.isSuccess} onPress={() => void submit()} />
-        </>
-      }
+      footer={<SaveFooter label="Save" mutation={saving} onPress={() => void submit()} />}
     >
       <PersonFields control={control} isNew={person === undefined} />
       {person && (
         <ListGroup>
-          <ListRow
-            title="Delete person"
-            titleColor="missed"
-            titleWeight="semibold"
-            leading={<Icon icon={Trash} color="missed" />}
-            hasChevron={false}
+          <ActionRow
+            icon={Trash}
+            label="Delete person"
+            isDestructive
             isDisabled={deletion.isPending}
             onPress={() => deletion.mutate({ name: person.name, personId })}
           />

@@ -16,6 +16,7 @@ import { SPACING } from '../../theme/layout';
 import { useTheme } from '../../theme/theme';
 import { Disclaimer } from '../About/Disclaimer';
 import { NoticeRow } from '../About/NoticeRow';
+import { describeSaveFailure } from '../forms/saveFailure';
 
 const MIN_TALL_WINDOW_HEIGHT = 780;
 
@@ -41,7 +42,7 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>): React
           <NoticeRow icon={Lock} title="Stays on this phone" text="No account, no ads, no tracking." />
           <Disclaimer />
         </View>
-        {acceptance.isError && <Banner kind="error" text="That couldn’t be saved. Please try again." />}
+        {acceptance.isError && <Banner kind="error" text={describeSaveFailure(acceptance.error)} />}
         <Button label="I understand" isBusy={acceptance.isPending} onPress={() => acceptance.mutate()} />
         <Button
           label="Restore from a backup"

@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { ListGroup } from '../../components/Card';
+import { DoseStatusBadge } from '../../components/DoseStatusBadge';
+import { ListRow } from '../../components/ListRow';
+import { useDateFormatter } from '../../components/useDateFormatter';
+import { getDoseState } from '../../domain/dose/doseState';
+import { listDosesToLog } from '../../domain/overview/describePerson';
+import type { MedicationDetail } from '../../domain/overview/medicationDetail';
+import { describePosition } from '../../domain/overview/medicationMarks';
+import { findNextDose, formatDose } from '../../domain/overview/nextDose';
+import { listTaperTimeline } from '../../domain/overview/taperTimeline';
+import { describeSchedule } from '../../domain/schedule/describeSchedule';
+import { MINUTE_MS, toLocalDateTime } from '../../domain/time/instant';
+import { useNow } from '../../queries/useNow';
+import { useSettings } from '../../queries/useSettings';
+import { ActionRow } from '../forms/ActionRow';
+import { TaperTimeline } from './TaperTimeline';
+
+export function ScheduleCard({ detail }: { detail: MedicationDetail }): ReactElement {
+  const navigation = useNavigation();
+  const formatter = useDateFormatter();
+  const now = useNow();
+  const { lateThresholdMinutes } = useSettings();
+  const { medication, status, state, doses, today } = detail;
+  const taperSteps = listTaperTimeline(detail, formatter);
+  const nextDose = findNextDose(state, toLocalDateTime(now + MINUTE_MS));
+  return (
+    <ListGroup>
+      <ListRow
+        label={status === 'past' ? 'Last schedule' : 'Schedule'}
+        title={describeSchedule(medication, formatter)}
+        subtitle={describePosition(detail, formatter)}
+      />
+      {taperSteps.length > 0 && <TaperTimeline steps={taperSteps} />}
+      {listDosesToLog(doses, now).map((dose) => (
+        <ListRow
+          key={dose.id}
+          label="To log"
+          title={formatDose(dose, dose.unit, today, formatter)}
+          value={<DoseStatusBadge state={getDoseState(dose, now, lateThresholdMinutes)} />}
+          hasChevron={false}
+          onPress={() =>
+            navigation.navigate('DoseDetail', { dose: { id: dose.id, medicationId: medication.id, date: dose.date } })
+          }
+        />
+      ))}
+      {nextDose && (
+        <ListRow label="Next dose" title={formatDose(nextDose, medication.schedule.unit, today, formatter)} />
+      )}
+      {medication.asNeeded !== null && status === 'active' && (
+        <ActionRow
+          icon={Plus}
+          label="Log a dose"
+          onPress={() => navigation.navigate('AsNeededDose', { medicationId: medication.id })}
+        />
+      )}
+    </ListGroup>
+  );
+}
