@@ -1,5 +1,109 @@
-import type { ReactNode } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import Archive from 'lucide-react-native/icons/archive';
+import Share from 'lucide-react-native/icons/share';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import type { ReactElement } from 'react';
+import { createBackup, shareBackup } from '../../actions/backup/createBackup';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Card, Divider } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
+import { LoadingState } from '../../components/LoadingState';
+import { StackScreen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import type { RootScreenProps } from '../../navigation/routes';
+import { useEntryCounts } from '../../queries/useEntryCounts';
+import { useServices } from '../../services/ServicesContext';
+import { ContentsGrid } from './ContentsGrid';
+import { Introduction } from './Introduction';
+import { ProgressScreen } from './ProgressScreen';
+import { useLastBackupText } from './useLastBackupText';
+import { useProgress } from './useProgress';
 
-export function BackupScreen(): ReactNode {
-  return null;
+const SCREEN_TITLE = 'Back up';
+
+export function BackupScreen({ navigation }: RootScreenProps<'Backup'>): ReactElement {
+  const services = useServices();
+  const countsQuery = useEntryCounts();
+  const lastBackupText = useLastBackupText();
+  const { progress, track, cancel } = useProgress();
+  const backup = useMutation({
+    async mutationFn() {
+      const file = await track((options) => createBackup(services, options));
+      if (file !== null) await shareBackup(services, file);
+      return file;
+    },
+  });
+  const goBack = (): void => navigation.goBack();
+  const startBackup = (): void => backup.mutate();
+
+  function renderScreen(content: ReactElement, footer?: ReactElement): ReactElement {
+    return (
+      <StackScreen title={SCREEN_TITLE} onBack={goBack} footer={footer}>
+        {content}
+      </StackScreen>
+    );
+  }
+
+  if (progress !== null) {
+    return (
+      <ProgressScreen screenTitle={SCREEN_TITLE} title="Making your backup" progress={progress} onCancel={cancel} />
+    );
+  }
+  if (backup.isError) {
+    return renderScreen(
+      <ErrorState
+        title="The backup didn’t finish"
+        error={backup.error}
+        text="Your data is unchanged. Check that the phone has free space, then try again."
+        onRetry={startBackup}
+      />,
+    );
+  }
+  if (backup.data) {
+    return renderScreen(
+      <EmptyState
+        illustration="allDone"
+        title="Backup made"
+        text="Check that the file arrived where you sent it. It protects you only once it’s somewhere other than this phone."
+        secondaryAction={{ label: 'Share again', icon: Share, onPress: startBackup }}
+      />,
+      <Button label="Done" onPress={goBack} />,
+    );
+  }
+  if (countsQuery.isPending) return renderScreen(<LoadingState />);
+  if (countsQuery.isError) return renderScreen(<ErrorState onRetry={() => void countsQuery.refetch()} />);
+  if (countsQuery.data.people === 0) {
+    return renderScreen(
+      <EmptyState
+        illustration="people"
+        title="Nothing to back up yet"
+        text="Add a person and their medications, then come back to save a copy."
+      />,
+    );
+  }
+  return renderScreen(
+    <>
+      <Introduction
+        icon={Archive}
+        title="Keep a copy off this phone"
+        text="If this phone is lost or replaced, one backup file brings everything back."
+      />
+      <Card>
+        <ContentsGrid counts={countsQuery.data} />
+        <Divider />
+        <Text variant="secondary" align="center">
+          {lastBackupText}
+        </Text>
+      </Card>
+      <Banner
+        kind="warning"
+        icon={ShieldAlert}
+        title="The file holds health data"
+        text="It has no password, so anyone who gets it can read it. Save it somewhere private, such as your own cloud drive or computer."
+      />
+    </>,
+    <Button label="Make a backup" icon={Share} isBusy={backup.isPending} onPress={startBackup} />,
+  );
 }

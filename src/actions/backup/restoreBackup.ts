@@ -1,0 +1,65 @@
+import { deleteHousehold, insertEntries } from '../../database/collections';
+import { listPhotos } from '../../database/photoRepository';
+import { getSettings, writeSettings } from '../../database/settingsRepository';
+import { COLLECTION_NAMES } from '../../domain/backup/backupFormat';
+import type { Photo } from '../../domain/medication/photo';
+import type { CoreServices } from '../../services/services';
+import type { SqlExecutor } from '../../services/sqlStorage';
+import { deleteMedicationDraft } from '../medicationDraft';
+import { deletePhotoFiles } from '../photoFiles';
+import { suspendPhotoCleanup } from '../removeStaleFiles';
+import { readCollection, type BackupArchive } from './backupArchive';
+import type { InspectedBackup } from './inspectBackup';
+import { createProgress, PHOTO_WORK_COUNT, type AdvanceProgress, type ProgressOptions } from './progress';
+
+/** Returns the photos that were replaced. */
+async function replaceRows(
+  sql: SqlExecutor,
+  archive: BackupArchive,
+  newPhotos: readonly Photo[],
+  advanceProgress: AdvanceProgress,
+): Promise<Photo[]> {
+  const oldPhotos = await listPhotos(sql);
+  await deleteHousehold(sql);
+  for (const name of COLLECTION_NAMES) {
+    if (name === 'photos') await insertEntries(sql, name, newPhotos);
+    else await readCollection(archive, name, advanceProgress, (entries) => insertEntries(sql, name, entries));
+  }
+  const { settings, createdAt } = archive.manifest;
+  const disclaimerAcceptedAt = (await getSettings(sql)).disclaimerAcceptedAt ?? settings.disclaimerAcceptedAt;
+  await writeSettings(sql, { ...settings, disclaimerAcceptedAt, lastBackupAt: createdAt });
+  return oldPhotos;
+}
+
+/** Writes the photos under new names and then swaps the rows in one transaction. Returns the replaced photos. */
+async function replaceData(
+  { database, device, files }: CoreServices,
+  { archive, photos }: InspectedBackup,
+  advanceProgress: AdvanceProgress,
+): Promise<Photo[]> {
+  const newPhotos: Photo[] = [];
+  try {
+    for (const photo of photos) {
+      const newPhoto: Photo = { ...photo, filePath: `photos/${device.createId()}.jpg` };
+      newPhotos.push(newPhoto);
+      await files.writeFile(newPhoto.filePath, await archive.readFile(photo.filePath, advanceProgress));
+      await advanceProgress(PHOTO_WORK_COUNT);
+    }
+    return await database.write((sql) => replaceRows(sql, archive, newPhotos, advanceProgress));
+  } catch (error) {
+    await deletePhotoFiles(files, newPhotos);
+    throw error;
+  }
+}
+
+/** Replaces all data with the backup's, or rejects and changes nothing. */
+export async function restoreBackup(
+  services: CoreServices,
+  backup: InspectedBackup,
+  options: ProgressOptions = {},
+): Promise<void> {
+  const advanceProgress = createProgress(backup.archive.manifest.counts, options);
+  const oldPhotos = await suspendPhotoCleanup(() => replaceData(services, backup, advanceProgress));
+  // The transaction has committed, so a failed deletion does not fail the restore.
+  await Promise.allSettled([deleteMedicationDraft(services.files), deletePhotoFiles(services.files, oldPhotos)]);
+}
