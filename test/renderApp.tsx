@@ -12,6 +12,9 @@ export function createPhoneServices(options = {}) {
 
 /** Renders the whole app, and resolves when its first screen has loaded. `appProps` are passed to `App`. */
 export async function renderApp(services = createPhoneServices(), appProps = {}) {
+  // The whole app updates itself between a test's steps (reminder sync, navigation timers), so React schedules those
+  // updates as on a phone. Testing Library still runs each step in `act`.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   // Opening compiles WebAssembly, which `waitUntilIdle` cannot observe. The app reports a failure itself.
   await services.database.read(async () => {}).catch(() => {});
   const { unmount } = render(<App services={{ views: FAKE_VIEWS, ...services }} {...appProps} />);

@@ -27,7 +27,7 @@ export function PermissionsSection({ preview }: { preview: PreviewHandle }): Rea
         onChange={(camera) => runInBackground(() => updateSettings({ camera }))}
       />
       <Select
-        label="When the app asks"
+        label="When asked"
         value={permissionAnswer}
         options={{ granted: 'Allow', denied: 'Deny' }}
         onChange={notificationSystem.setPermissionAnswer}

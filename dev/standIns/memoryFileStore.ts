@@ -1,7 +1,7 @@
 import { strFromU8, strToU8 } from 'fflate';
 import type { FilePath, FileStore } from '../../src/services/fileStore';
 
-export type FileOperation = 'list' | 'read' | 'write' | 'delete';
+type FileOperation = 'list' | 'read' | 'write' | 'delete';
 
 export interface MemoryFileStoreOptions {
   /** The backing map. The store changes it in place. */

@@ -1,5 +1,5 @@
-import { notifyManager, timeoutManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { timeoutManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
@@ -18,10 +18,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 configure({ asyncUtilTimeout: 10_000 });
 
-// React Query notifies components from a timer, outside any `act` scope of the test.
-notifyManager.setNotifyFunction((notify) => act(notify));
+// `renderApp` turns this off for the rest of its test.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = true;
+});
 
-// Its garbage collection timers run for minutes and would keep the process alive.
+// React Query's garbage collection timers run for minutes and would keep the process alive.
 timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
   clearTimeout: (timer) => clearTimeout(timer),

@@ -69,6 +69,7 @@
   background: var(--fill);
 }
 .panel select {
+  flex: none;
   width: 142px;
 }
 .panel .checkbox {
@@ -79,6 +80,7 @@
   cursor: pointer;
 }
 .panel .checkbox input {
+  flex: none;
   width: 16px;
   height: 16px;
   margin: 0;
@@ -86,7 +88,7 @@
 }
 .panel .checkbox-grid {
   display: grid;
-  grid-template-columns: 1fr 1fr;
+  grid-template-columns: auto auto;
   gap: 2px 8px;
 }
 .panel ul {
