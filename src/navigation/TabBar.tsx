@@ -1,10 +1,10 @@
-import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import FileText from 'lucide-react-native/icons/file-text';
 import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
-import { use, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
@@ -23,13 +23,8 @@ const TAB_ICONS: Record<keyof TabParams, LucideIcon> = {
 /** Unlike the default bar, which has a fixed height and 10-point labels, this one grows with the text size. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
-  const reportHeight = use(BottomTabBarHeightCallbackContext);
   return (
-    <View
-      role="tablist"
-      style={[styles.bar, { paddingBottom: insets.bottom }]}
-      onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
-    >
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map(({ key, name }, index) => {
         const isSelected = index === state.index;
         const color = isSelected ? 'primary' : 'textSecondary';

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { click, clickInList, enableFailure, scrollToButton, showText } from '../pageActions';
 import type { ScreenState } from '../screenState';
 
-const REFERENCE = { sample: 'reference' };
+const REFERENCE = { sample: 'reference', banners: '0' };
 
 function defineState(name: string, parameters: ScreenState['parameters'], text: string | RegExp): ScreenState {
   return { name, parameters, prepare: (page) => showText(page, text) };

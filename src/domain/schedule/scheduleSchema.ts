@@ -18,7 +18,7 @@ const patternSchema = z.discriminatedUnion('kind', [
     .object({ kind: z.literal('interval'), intervalCount: dayCountSchema, intervalUnit: z.enum(['day', 'week']) })
     .refine(({ intervalCount, intervalUnit }) => intervalUnit === 'day' || intervalCount <= MAX_INTERVAL_WEEK_COUNT, {
       path: ['intervalCount'],
-      message: `Enter a whole number from 1 to ${MAX_INTERVAL_WEEK_COUNT}.`,
+      error: `Enter a whole number from 1 to ${MAX_INTERVAL_WEEK_COUNT}.`,
     }),
   z.object({ kind: z.literal('cycle'), onDayCount: dayCountSchema, offDayCount: dayCountSchema }),
   z.object({ kind: z.literal('monthly'), dayOfMonth: createIntegerSchema(1, 31) }),

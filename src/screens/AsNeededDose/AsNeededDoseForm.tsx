@@ -61,7 +61,12 @@ export function AsNeededDoseForm({ doseId, subject, initialRecord }: AsNeededDos
     if (exceededLimits.length === 0) return true;
     services.device.playHaptic('warning');
     const message = exceededLimits.map(describeExceededLimit).join('\n\n');
-    return dialog.confirm({ title: 'This is past your limit', message, confirmLabel: 'Log it anyway' });
+    return dialog.confirm({
+      title: 'This is past your limit',
+      message,
+      confirmLabel: 'Log it anyway',
+      isDestructive: true,
+    });
   }
 
   function finishWith(change: DoseChange): void {

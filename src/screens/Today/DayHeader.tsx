@@ -9,6 +9,7 @@ import { useDateFormatter } from '../../components/useDateFormatter';
 import type { Person } from '../../domain/person/person';
 import type { CalendarDate } from '../../domain/time/calendarDate';
 import { SPACING } from '../../theme/layout';
+import { useTheme } from '../../theme/theme';
 import type { DaySelection } from './useDaySelection';
 import { describeProgress, WeekStrip, type StripDay } from './WeekStrip';
 
@@ -24,12 +25,14 @@ export function DayHeader({ today, selection, days, people, onOpenCalendar }: Da
   const formatter = useDateFormatter();
   const { date, personId, selectDate, selectPerson } = selection;
   const selectedDay = days.find((day) => day.date === date);
-  const progress = selectedDay && selectedDay.doseCount > 0 ? ` · ${describeProgress(selectedDay, today)}` : '';
+  const progress = selectedDay && selectedDay.doseCount > 0 ? [describeProgress(selectedDay, today)] : [];
+  const { isLargeText } = useTheme();
+  const dateText = formatter.formatDate(date, isLargeText ? 'weekdayMonthDay' : 'long');
   return (
     <View style={styles.header}>
       <LargeTitle
         title={formatter.formatRelativeDate(date, today)}
-        eyebrow={formatter.formatDate(date, 'long') + progress}
+        eyebrow={[dateText, ...progress].join(isLargeText ? '\n' : ' · ')}
         trailing={<IconButton icon={Calendar} label="Choose a day" variant="surface" onPress={onOpenCalendar} />}
       />
       {people.length > 0 && <WeekStrip days={days} selectedDate={date} today={today} onSelect={selectDate} />}
@@ -43,7 +46,7 @@ export function DayHeader({ today, selection, days, people, onOpenCalendar }: Da
       )}
       {date !== today && (
         <Banner
-          text={date > today ? 'A look ahead. Doses can be logged on their day.' : 'You are looking at an earlier day.'}
+          text={date > today ? 'A look ahead. Log each dose on its day.' : 'You are looking at an earlier day.'}
           action={{ label: 'Back to today', onPress: () => selectDate(today) }}
         />
       )}

@@ -53,7 +53,7 @@ export function DoseActions({ unloggedState, loggedState, doseName, onLog }: Dos
             key={status}
             label={DOSE_STATE_LABELS[status]}
             accessibilityLabel={`${DOSE_STATE_LABELS[status]}: ${doseName}`}
-            icon={status === 'taken' && !isQuiet ? Check : undefined}
+            icon={status === 'taken' && unloggedState === 'due' ? Check : undefined}
             variant={isQuiet ? 'quiet' : status === 'taken' ? takenVariant : 'secondary'}
             size="compact"
             isDisabled={isCovered}
