@@ -1,6 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import type { CatalogIndex } from '../../src/domain/catalog/catalogMatch';
+import { createScheduleProposal } from '../../src/domain/label/createScheduleProposal';
+import type { ParsedLabel } from '../../src/domain/label/parsedLabel';
 import { parseLabel } from '../../src/domain/label/parseLabel';
+import { FORM_DEFAULTS } from '../../src/domain/medication/forms';
+import { DEFAULT_SETTINGS } from '../../src/domain/settings/settings';
 import { idSchema, parseCases } from './caseFile';
 import { toDirectionsFields } from './directionsFields';
 import { formatScore, type Evaluation } from './evaluation';
@@ -16,17 +21,27 @@ const caseSchema = inputSchema.extend({
 
 type LabelOutput = LabelFields & { scheduleKind: string | null };
 
+function getScheduleKind({ parsedDirections, form }: ParsedLabel): string | null {
+  const proposal = createScheduleProposal(parsedDirections, {
+    defaultTimes: DEFAULT_SETTINGS.defaultTimes,
+    today: '2027-01-01',
+    createId: randomUUID,
+    fallbackUnit: FORM_DEFAULTS[form ?? 'other'].unit,
+  });
+  return proposal && toDirectionsFields(parsedDirections).kind;
+}
+
 function readLabel(lines: string[], catalogIndex: CatalogIndex): LabelOutput {
   const result = parseLabel([lines.map((text) => ({ text, frame: null }))], catalogIndex);
   const label = result.kind === 'label' ? result : null;
-  const { kind } = toDirectionsFields(label?.parsedDirections ?? { kind: 'unsupported' });
+
   return {
     name: label?.name?.value ?? null,
     strength: label?.strength?.value ?? null,
     directions: label?.directions?.value ?? null,
     quantity: label?.dispensedQuantity?.value ?? null,
     rxNumber: label?.rxNumber?.value ?? null,
-    scheduleKind: kind === 'unsupported' ? null : kind,
+    scheduleKind: label && getScheduleKind(label),
   };
 }
 

@@ -11,15 +11,31 @@ const WIDTH_MARGIN = 3;
 const REQUIRED_PREDECESSORS: Record<string, string[]> = {
   times: ['#', 'several', 'all'],
   hours: ['#', 'few', 'waking'],
-  days: ['#', 'on', 'other', 'more', 'few', 'remaining', 'alternate', 'for'],
+  days: ['#', 'on', 'other', 'more', 'few', 'remaining', 'alternate'],
   weeks: ['#', 'more'],
   mouth: ['by', 'in', 'the', 'rinse', 'your', 'dry', 'per', 'into', 'to', 'of'],
   needed: ['as', 'if', 'when'],
   directed: ['as'],
   bedtime: ['at', 'before', 'and', 'every', 'to'],
-  day: ['#', 'a', 'per', 'every', 'each', 'other', 'the', 'on', 'first', 'same', 'of', 'next', 'third', 'second'],
-  morning: ['every', 'each', 'the', 'in', 'with', 'daily', 'day', 'other'],
-  evening: ['every', 'each', 'the', 'in', 'with', 'and', 'other', 'noon'],
+  day: [
+    '#',
+    'a',
+    'per',
+    'every',
+    'each',
+    'other',
+    'the',
+    'on',
+    'first',
+    'same',
+    'of',
+    'next',
+    'third',
+    'second',
+    'then',
+  ],
+  morning: ['every', 'each', 'the', 'in', 'with', 'before', 'after', 'daily', 'day', 'other'],
+  evening: ['every', 'each', 'the', 'in', 'with', 'before', 'after', 'and', 'other', 'noon'],
   tablet: ['#', 'half', 'a', 'the', 'mg', 'whole'],
   tablets: ['#', 'half', 'the', 'mg'],
   capsule: ['#', 'a', 'the', 'mg'],
@@ -33,8 +49,13 @@ const REQUIRED_SUCCESSORS: Record<string, RegExp> = {
   every: /^(?:#|other|day|morning|evening|night|afternoon|week|month|hour|meal|[a-z]+day)$/,
   do: /^not$/,
   up: /^to$/,
-  at: /^(?!#$|daily|for|as|every|with)|^#$/,
+  at: /^(?!daily|for|as|every|with)/,
 };
+
+const SYMPTOM =
+  /^(?:for )?(?:[a-z]+ )?(?:pain|nausea|cough|anxiety|spasm|fever|sleep|insomnia|itch|wheez|dizz|headache|congest|constip|diarrhea|vomit)/i;
+
+const FREQUENCY_TEXT = /\b(?:needed|twice|times|daily|weekly|every|then|for \d{1,3} days)\b/i;
 
 /** Line breaks at which no word can have been lost. */
 const BOUND_PAIRS =
@@ -54,9 +75,8 @@ function isBreakUngrammatical(lastWord: string, nextWord: string): boolean {
     ['daily', 'as', 'for', 'by', 'and', 'then'].includes(next);
   return (
     isCountMismatched ||
-    (isCountDangling && !['by', 'and', 'or', 'half', 'in', 'at', 'every'].includes(next)) ||
+    (isCountDangling && !['and', 'or', 'half'].includes(next)) ||
     isConnectorDangling ||
-    (last === 'for' && next === 'days') ||
     (Object.hasOwn(REQUIRED_PREDECESSORS, next) && !REQUIRED_PREDECESSORS[next]?.includes(last)) ||
     (Object.hasOwn(REQUIRED_SUCCESSORS, last) && !REQUIRED_SUCCESSORS[last]?.test(next))
   );
@@ -74,8 +94,14 @@ function isLineCut(line: DirectionsLine, nextLine: DirectionsLine | undefined): 
   const isUncertain = line.isEndUncertain || nextLine.isStartUncertain;
   return (
     (!/[.,]$/.test(line.text) && isBreakUngrammatical(lastWord, nextWord)) ||
-    (isUncertain && canHideCount(lastWord, nextWord))
+    (isUncertain && canHideCount(lastWord, nextWord)) ||
+    canHideAsNeeded(line.text, nextLine.text)
   );
+}
+
+/** Returns true for a break between a frequency and a symptom, which is where "as needed" usually stands. */
+function canHideAsNeeded(text: string, nextText: string): boolean {
+  return /\b(?:hours|daily|day|bedtime)$/i.test(text) && SYMPTOM.test(nextText);
 }
 
 /** Returns true for a line break that reads the same with or without a "twice" or an "other" in it. */
@@ -117,4 +143,12 @@ export function areDirectionsCutOff(lines: readonly DirectionsLine[], cutLines: 
     const pair = `${listWords(line.text).at(-1) ?? ''} ${listWords(nextLine?.text ?? '')[0] ?? ''}`;
     return isLineCut(line, nextLine) || (line.text.length >= visibleWidth && !BOUND_PAIRS.test(pair));
   });
+}
+
+/** Returns true when a line outside the directions reads like a part of them that was not found. */
+export function hasStrayDirections(lines: readonly DirectionsLine[], otherLines: readonly LabelLine[]): boolean {
+  return otherLines.some(
+    ({ text }) =>
+      FREQUENCY_TEXT.test(text) && !/refill|supply|do not/i.test(text) && !lines.some((line) => line.text === text),
+  );
 }

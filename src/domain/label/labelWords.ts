@@ -7,7 +7,6 @@ const AMBIGUOUS_WORDS = createWordSet(
   'd h q u w x mo mon min tue wed thu fri sat sun sub ad od inh inj app appl eve hal need',
 );
 const COMPLETE_WORDS = [...KNOWN_WORDS].filter((word) => word.length > 2 && !AMBIGUOUS_WORDS.has(word));
-const SHORT_WORDS = ['as', 'at', 'by', 'in', 'if', 'of', 'on', 'or', 'to', 'up', 'mg', 'ml'];
 
 export function isWholeWord(word: string): boolean {
   return isKnownWord(word) && !AMBIGUOUS_WORDS.has(word);
@@ -15,7 +14,7 @@ export function isWholeWord(word: string): boolean {
 
 /** Returns true for the beginning of a word of directions, such as "dail". `word` is lower case. */
 export function isWordPrefix(word: string): boolean {
-  return !isWholeWord(word) && [...COMPLETE_WORDS, ...SHORT_WORDS].some((candidate) => candidate.startsWith(word));
+  return !isWholeWord(word) && COMPLETE_WORDS.some((candidate) => candidate.startsWith(word));
 }
 
 /** Returns true for the end of a word of directions, such as "outh". `word` is lower case. */

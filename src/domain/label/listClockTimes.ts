@@ -20,7 +20,7 @@ function getClockTime(time: DoseTime, { morning, afternoon, evening }: DefaultTi
     afternoon,
     dinner: DINNER_TIME,
     evening,
-    night: compareDisplayTimes(evening, BEDTIME) > 0 ? evening : BEDTIME,
+    night: evening,
     bedtime: compareDisplayTimes(evening, BEDTIME) > 0 ? evening : BEDTIME,
   };
   return clockTimes[time];

@@ -1,10 +1,11 @@
 import type { CatalogIndex } from '../catalog/catalogMatch';
 import { contradictsSupply } from './checkSupply';
-import { areDirectionsCutOff, endsInsideLabelWord } from './detectCutOff';
-import { findDirections, formatDirections, joinDirections } from './fields/findDirections';
+import { areDirectionsCutOff, endsInsideLabelWord, hasStrayDirections } from './detectCutOff';
+import { findDirections, joinDirections } from './fields/findDirections';
 import { findDaysSupply, findDispensedQuantity } from './fields/findDispensedQuantity';
 import { findMedication, type LabelMedication } from './fields/findMedication';
 import { findRxNumber } from './fields/findRxNumber';
+import { formatDirections } from './fields/formatDirections';
 import { findFormAndRoute } from './fields/formAndRoute';
 import { matchesListedStrength } from './fields/strength';
 import { joinSplitLines } from './joinSplitLines';
@@ -48,7 +49,9 @@ function parseLines(labelLines: readonly LabelLine[], catalogIndex: CatalogIndex
   ];
   const supply = { dispensedQuantity: dispensedQuantity?.value ?? null, daysSupply: findDaysSupply(otherLines) };
   const isCutOff =
-    areDirectionsCutOff(directionsLines, cutLines) || contradictsSupply(parsedDirections, directionsLines, supply);
+    areDirectionsCutOff(directionsLines, cutLines) ||
+    hasStrayDirections(directionsLines, otherLines) ||
+    contradictsSupply(parsedDirections, directionsLines, supply);
 
   const products = (entry?.products ?? []).filter(
     (product) => strength === null || matchesListedStrength(strength.value, product.strength),

@@ -1,14 +1,17 @@
-/** Returns true when at most one insertion, deletion, substitution or transposition turns `first` into `second`. */
-export function isWithinOneEdit(first: string, second: string): boolean {
-  if (Math.abs(first.length - second.length) > 1) return false;
+/** Returns true when at most `maxEditCount` insertions, deletions, substitutions or transpositions make two words equal. */
+export function isWithinEditDistance(first: string, second: string, maxEditCount: number): boolean {
+  if (first === second) return true;
+  if (maxEditCount === 0 || Math.abs(first.length - second.length) > maxEditCount) return false;
   let index = 0;
-  while (index < first.length && first[index] === second[index]) index += 1;
+  while (first[index] === second[index]) index += 1;
+  const matchesAfterEdit = (firstLength: number, secondLength: number): boolean =>
+    isWithinEditDistance(first.slice(index + firstLength), second.slice(index + secondLength), maxEditCount - 1);
   const isTransposition = first[index] === second[index + 1] && first[index + 1] === second[index];
   return (
-    first.slice(index + 1) === second.slice(index + 1) ||
-    first.slice(index + 1) === second.slice(index) ||
-    first.slice(index) === second.slice(index + 1) ||
-    (isTransposition && first.slice(index + 2) === second.slice(index + 2))
+    matchesAfterEdit(1, 1) ||
+    matchesAfterEdit(1, 0) ||
+    matchesAfterEdit(0, 1) ||
+    (isTransposition && matchesAfterEdit(2, 2))
   );
 }
 

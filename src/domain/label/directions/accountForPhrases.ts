@@ -1,44 +1,68 @@
-import { isSchedulePhrase, type Phrase } from './phrase';
+import { createWordSet } from '../spelling';
+import { hasFrequency, isSchedulePhrase, type Phrase } from './phrase';
 
 /**
- * `instruction` tolerates no unknown word. `description` (a drug name, an indication, a body site) tolerates them.
- * `advice` and `negation` tolerate them too, but no part of the schedule.
+ * Where a phrase stands. A `description` (a drug name, an indication, a body site) may hold unknown words and be
+ * followed by more of the schedule. The last three may hold unknown words and no part of the schedule: `advice`
+ * lasts until the next verb, and a `negation` or a `remark` until the end of the sentence.
  */
-type Context = 'instruction' | 'description' | 'advice' | 'negation';
+type Context = 'instruction' | 'description' | 'advice' | 'negation' | 'remark';
 
 const MIN_DISPENSED_QUANTITY = 10;
+const MIN_REMARK_WORD_LENGTH = 4;
+/** Before the frequency these are the action itself, as in "rinse with 15 mL twice daily". */
+const PREPARATION_WORDS = createWordSet('shake rinse wash spit expectorate prime brush clean');
+/** Schedule words that are harmless in an auxiliary instruction, as in "prime before first use". */
+const ADVICE_WORDS = createWordSet('first next while during off reduce decrease other more can may up split');
+const CALL_WORDS = createWordSet('call contact notify report see');
 
-function getNextContext(context: Context, phrase: Phrase, previous: Phrase | undefined): Context {
+function getText(phrase: Phrase | undefined): string {
+  return phrase && 'text' in phrase ? phrase.text : '';
+}
+
+/** A word before one of these cannot be a garbled part of the frequency, as a word before "daily" can. */
+function isSelfContained(phrase: Phrase | undefined): boolean {
+  return ['preposition', 'route', 'timesPerDay', 'minuteInterval'].includes(phrase?.kind ?? '');
+}
+
+function getNextContext(context: Context, phrase: Phrase, earlierPhrases: readonly Phrase[], next?: Phrase): Context {
   if (phrase.kind === 'sentenceEnd') return 'description';
-  if (phrase.kind === 'negation' || context === 'negation') return 'negation';
-  if (phrase.kind === 'advice') return 'advice';
-  if (phrase.kind === 'verb') return previous?.kind === 'preposition' ? context : 'description';
+  if (phrase.kind === 'negation') return 'negation';
+  if (context === 'negation' || context === 'remark') return context;
+  if (phrase.kind === 'advice') {
+    return PREPARATION_WORDS.has(phrase.text) && !hasFrequency(earlierPhrases) ? 'description' : 'advice';
+  }
+  if (phrase.kind === 'verb') return earlierPhrases.at(-1)?.kind === 'preposition' ? context : 'description';
   if (context === 'advice') return context;
   if (phrase.kind === 'preposition' || phrase.kind === 'dailyLimit') return 'description';
-  return isSchedulePhrase(phrase) ? 'instruction' : context;
+  if (phrase.kind === 'unknown' && context === 'instruction') {
+    return !hasFrequency(earlierPhrases) && isSelfContained(next) ? 'description' : 'remark';
+  }
+  return isSchedulePhrase(phrase) || phrase.kind === 'route' ? 'instruction' : context;
 }
 
-function isTrailingQuantity(phrases: readonly Phrase[], index: number, text: string): boolean {
-  const previousKind = phrases[index - 1]?.kind;
-  return index === phrases.length - 1 && Number(text) >= MIN_DISPENSED_QUANTITY && previousKind !== 'preposition';
+function isBlockerHarmless(text: string, context: Context, earlierPhrases: readonly Phrase[]): boolean {
+  if (context !== 'advice' && context !== 'negation') return false;
+  const opener = earlierPhrases.filter(({ kind }) => kind === 'advice' || kind === 'negation').at(-1);
+  return ADVICE_WORDS.has(text) || (text === 'if' && CALL_WORDS.has(getText(opener)));
 }
 
-function isAccountedFor(phrases: readonly Phrase[], index: number, context: Context): boolean {
-  const phrase = phrases[index];
-  const next = phrases[index + 1];
-  switch (phrase?.kind) {
-    case undefined:
+function isAccountedFor(phrase: Phrase, context: Context, earlierPhrases: readonly Phrase[], next?: Phrase): boolean {
+  const previous = earlierPhrases.at(-1);
+  const isInSchedule = context === 'instruction' || context === 'description';
+  switch (phrase.kind) {
     case 'blocker':
-      return false;
+      return isBlockerHarmless(phrase.text, context, earlierPhrases);
     case 'number':
-      return isTrailingQuantity(phrases, index, phrase.text);
+      return !next && Number(phrase.text) >= MIN_DISPENSED_QUANTITY && previous?.kind !== 'preposition';
     case 'unknown':
-      // An unknown word directly before "daily" could be a garbled count.
-      return context !== 'instruction' && !(next?.kind === 'dayInterval' && phrase.text.startsWith('tw'));
+      return getText(previous) !== 'as' && (context !== 'instruction' || phrase.text.length >= MIN_REMARK_WORD_LENGTH);
     case 'or':
       return next !== undefined && !isSchedulePhrase(next) && (context !== 'instruction' || next.kind !== 'verb');
-    default:
-      return !isSchedulePhrase(phrase) || context === 'instruction' || context === 'description';
+    default: {
+      const isDangling = !next && isInSchedule && /^(?:as|and|for|at|with|in|to|on)$/.test(getText(phrase));
+      return !isDangling && (isInSchedule || !isSchedulePhrase(phrase));
+    }
   }
 }
 
@@ -46,8 +70,9 @@ function isAccountedFor(phrases: readonly Phrase[], index: number, context: Cont
 export function areAllPhrasesAccountedFor(phrases: readonly Phrase[]): boolean {
   let context: Context = 'description';
   return phrases.every((phrase, index) => {
-    const isAccounted = isAccountedFor(phrases, index, context);
-    context = getNextContext(context, phrase, phrases[index - 1]);
+    const earlierPhrases = phrases.slice(0, index);
+    const isAccounted = isAccountedFor(phrase, context, earlierPhrases, phrases[index + 1]);
+    context = getNextContext(context, phrase, earlierPhrases, phrases[index + 1]);
     return isAccounted;
   });
 }

@@ -5,6 +5,29 @@ const UNDER_A_DAY = String.raw`(?:${RANGE} (?:minutes|seconds|secs?)|(?:\d+~)?(?
 
 /** Fixed expressions that contain a number or a schedule word and leave the schedule as it is. */
 export const AUXILIARY_RULES: PhraseRule[] = [
+  createMarkerRule('route', 'by mouth|by oral route'),
+  createMarkerRule(
+    'preposition',
+    'to (?:help )?(?:(?:reduce|decrease|increase|stop)(?! (?:to|by|the|dose|dosage|after|if|when|taking) )|check|monitor)',
+  ),
+  createMarkerRule(
+    'neutral',
+    '(?:note )?(?:dose|dosage) (?:increase|decrease|change)d?(?= [.] | $)|(?:new|old|next) 1(?= [.] | $)',
+  ),
+  createMarkerRule(
+    'advice',
+    '(?:then )?(?:remove|wash|rinse)(?: (?:the )?patch| it)?(?: off)? (?:(?:in|the next) (?:the )?(?:morning|am|evening)|(?:at|before) (?:bedtime|bed|night))',
+  ),
+  createMarkerRule(
+    'negation',
+    'no (?:alcohol|driving|grapefruit|dairy|substitutions?)|do not stop (?:taking )?(?:[a-z]+ ){0,2}unless',
+  ),
+  createMarkerRule('neutral', '(?:throughout|of) the day|of day'),
+  createMarkerRule('neutral', '(?:er|xr|xl|sr|cr|release) (?:, )?(?:12|24) (?:- )?hour'),
+  createMarkerRule(
+    'neutral',
+    String.raw`(?:do not fill (?:before|until)|(?:earliest )?fill (?:date|on or after|after|on)) \d+/[\d/]+`,
+  ),
   createMarkerRule(
     'preposition',
     '(?:or )?(?:as|per) (?:directed|instructed|prescribed|advised|discussed)|per (?:package|md|doctor|mouth|os|rectum|vagina|tube|peg|nebulizer|nostril|eye|ear)',
@@ -17,14 +40,20 @@ export const AUXILIARY_RULES: PhraseRule[] = [
   createMarkerRule('neutral', 'do (?:all )?this|(?:around|round) the clock|long (?:- )?term'),
   createMarkerRule('preposition', '(?:same|any) time(?: of (?:the )?day)?(?: , but)?|(?:largest|main) meal of the day'),
   createMarkerRule('neutral', 'with or without|(?:before|with) or (?:after|with)(?= (?:food|a meal|meals|eating))'),
-  createMarkerRule('advice', 'with (?:food|milk|food or milk|a meal|a snack) (?:if|when)'),
+  createMarkerRule(
+    'advice',
+    '(?:may (?:be )?(?:take|taken|give) )?with (?:food|milk|food or milk|a meal|a snack) (?:if|when)',
+  ),
   createMarkerRule('neutral', '(?:water|use|external|externally|mouth|eyes?) (?:, )?only'),
   createMarkerRule(
     'advice',
     'may (?:cause|make|impair|discolor)|may (?:be )?(?:take|taken|give) with|may (?:crush|open)',
   ),
   createMarkerRule('neutral', 'after (?:each|every) use|other (?:medications?|medicines?|meds|drugs)|first food'),
-  createMarkerRule('neutral', '(?:type|stage) [1-4]|911|(?:[gj]|peg) - tube|(?:pain )?(?:scale|score|level) \\d+~\\d+'),
+  createMarkerRule(
+    'neutral',
+    '(?:type|stage) [1-4]|911|(?:[gj]|peg) (?:- )?tube|(?:pain )?(?:scale|score|level) \\d+~\\d+',
+  ),
   createMarkerRule(
     'neutral',
     `(?:no|${NUMBER}) refills?|refills?(?: x)? ${NUMBER}|(?:dispense|disp|qty|quantity|#) (?:# )?${NUMBER}(?: ${UNIT})?`,
@@ -32,7 +61,7 @@ export const AUXILIARY_RULES: PhraseRule[] = [
   createMarkerRule('neutral', `(?:for )?(?:a )?${NUMBER} (?:- )?(?:days?|months?) supply|days? supply ${NUMBER}`),
   createMarkerRule('neutral', `${UNDER_A_DAY} apart|(?:on for )?12 hours on (?:, |and |then |/ )?12 hours off`),
   createMarkerRule('neutral', '(?:and |then )?(?:leave )?off for 12 hours'),
-  createMarkerRule('shortSpan', `(?:for|after|within|over|wait) (?:up to |at least |about )?${UNDER_A_DAY}`),
+  createMarkerRule('shortSpan', `(?:for|after|within|over|wait|leave on) (?:up to |at least |about )?${UNDER_A_DAY}`),
   createMarkerRule('whileAwake', 'while awake|during the day|during waking hours'),
   createMarkerRule('negation', '(?:do not|avoid)(?: (?:stop|skip|split))?'),
 ];

@@ -5,7 +5,7 @@ export const UNIT = `(?:${[...UNITS_BY_WORD.keys()].join('|')})`;
 const SOLID = '(?:tablets?|tabs?|capsules?|caps?|patch|suppository|drop|puff|spray|packet|lozenge|teaspoon(?:ful)?)';
 const STRENGTH = String.raw`[\d.~/]+ (?:mg|mcg|g|meq|units?|milligrams?)`;
 const ADJECTIVES =
-  '(?:(?:of|a|an|the|whole|full|level|heaping|oral|chewable|sublingual|rectal|vaginal|nasal|eye|ear|transdermal|new|soft|gel|extended|delayed|release|er|xr|dr|international|metered|prefilled|fl|-) ){0,3}';
+  '(?:(?:of|a|an|the|whole|active|full|level|heaping|oral|chewable|sublingual|rectal|vaginal|nasal|eye|ear|transdermal|new|soft|gel|extended|delayed|release|er|xr|dr|international|metered|prefilled|fl|-) ){0,3}';
 const PER_DAY = '(?:(?:per|a|in|in a|in any|each|every|within|/) )?(?:(?:1 )?day|daily|24 (?:- )?hours?(?: period)?)';
 const LIMIT_OPENER = [
   '(?:(?:do )?not (?:to )?exceed|nte)(?: more than)?(?: a maximum of)?',
@@ -21,14 +21,18 @@ function createDose(amount: string | undefined, unitWord = ''): Phrase[] {
   return [{ kind: 'dose', amount: parseRange(amount), unit: UNITS_BY_WORD.get(unitWord) ?? null }];
 }
 
-function createDailyLimit([amount, unitWord = '']: (string | undefined)[]): Phrase[] {
+function createDailyLimit([amount, unitWord = '', ...restatement]: (string | undefined)[]): Phrase[] {
+  if (amount === undefined) return [];
   const unit = unitWord === 'times' ? 'dose' : (UNITS_BY_WORD.get(unitWord) ?? null);
-  return [{ kind: 'dailyLimit', amount: parseRange(amount).min, unit }];
+  return [{ kind: 'dailyLimit', amount: parseRange(amount).min, unit }, ...createDailyLimit(restatement)];
 }
 
 export const LIMIT_RULES: PhraseRule[] = [
   createRule(`${DAILY_LIMIT_OPENER} (?:- )?${LIMIT_AMOUNT}(?: ${PER_DAY})?`, createDailyLimit),
-  createRule(`(?:${LIMIT_OPENER}) ${LIMIT_AMOUNT}(?: ${STRENGTH})?(?: of [a-z]+)? ${PER_DAY}`, createDailyLimit),
+  createRule(
+    `(?:${LIMIT_OPENER}) ${LIMIT_AMOUNT}(?: ${STRENGTH})?(?: of)?(?: [a-z]{4,20})?? ${PER_DAY}(?: (${NUMBER}) (${UNIT})(?= [.] | $))?`,
+    createDailyLimit,
+  ),
   createRule(`up to (${RANGE}) (${UNIT}) (?:per day|a day|/ day|in 24 hours)`, createDailyLimit),
   // A limit over another span, or over none, cannot be restated per 24 hours.
   createMarkerRule('neutral', `(?:${LIMIT_OPENER}) ${RANGE}(?: ${UNIT})?(?: (?:per|a|/) (?:week|month|episode))?`),
@@ -37,11 +41,22 @@ export const LIMIT_RULES: PhraseRule[] = [
 export const DOSE_RULES: PhraseRule[] = [
   createMarkerRule(
     'preposition',
-    `(?:with|in|into) (?:at least |a |about )?${RANGE} (?:- )?(?:fl )?(?:oz|ounces?|ml|cups?|glass|glasses|full glass)(?: (?:of|glass|water|liquid|fluid|juice|milk|beverage))`,
+    `(?:with|in|into) (?:at least |a |about )?${RANGE} (?:- )?(?:fl )?(?:oz|ounces?|ml|cups?|glass|glasses|full glass)(?: (?:of|bag|glass|water|liquid|fluid|juice|milk|beverage))`,
   ),
   createMarkerRule('neutral', `${STRENGTH} / (?:${NUMBER} )?(?:${UNIT}|hour|act)|${NUMBER} %`),
   createMarkerRule('neutral', String.raw`[\d.]+/[\d./]+ (?:mg|mcg)`),
-  createMarkerRule('neutral', '(?:a|1) (?:thin|small|light|pea) (?:film|strip|layer|amount|application)'),
+  createMarkerRule('neutral', '(?:1 a|a|1) (?:thin|small|light|pea) (?:film|strip|layer|amount|application)'),
+  // Another product that is taken with this one, and the sum of the two.
+  createMarkerRule(
+    'neutral',
+    `(?:along with|together with|in addition to) (?:a |1 |the )?${STRENGTH}(?: ${SOLID})?|with (?:a |1 |the )?${STRENGTH} ${SOLID}`,
+  ),
+  createMarkerRule(
+    'neutral',
+    `(?:total(?: daily)?(?: dose)?(?: of| is)?|to equal|to make) [\\d.]+ (?:mg|mcg)(?= [.] | $)`,
+  ),
+  createRule(`(${RANGE}) unit (?:- )?dose(?: (vial))?`, ([amount, unit = 'dose']) => createDose(amount, unit)),
+  createRule(`1 (${NUMBER}) ml spoon(?:ful)?`, ([amount]) => createDose(amount, 'ml')),
   createRule(`(${RANGE}) (?:x |of (?:a |the )?)?${STRENGTH} (${SOLID})`, ([amount, unit]) => createDose(amount, unit)),
   createRule(`(${RANGE}) ${ADJECTIVES}(${UNIT})`, ([amount, unit]) => createDose(amount, unit)),
   createRule(`(${RANGE}) (?:pills?|each|ea)(?! (?:day|morning|evening|night|week))`, ([amount]) => createDose(amount)),

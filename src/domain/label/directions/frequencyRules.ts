@@ -21,7 +21,7 @@ function createDuration([count, unitWord]: (string | undefined)[]): Phrase[] {
 }
 
 export const FREQUENCY_RULES: PhraseRule[] = [
-  createRule('(?:only )?(?:as|if|when|whenever|where) (?:is )?needed', () => [{ kind: 'asNeeded' }]),
+  createRule('(?:only |once |1 time )?(?:as|if|when|whenever|where) (?:is )?needed', () => [{ kind: 'asNeeded' }]),
   createRule(`(?:for )?up to (${NUMBER}) (?:times?|x) (?:${PER} day|daily)`, ([count = '']) =>
     createTimesPerDay([`0~${count}`]),
   ),
@@ -45,7 +45,7 @@ export const FREQUENCY_RULES: PhraseRule[] = [
   createRule('every other(?= (?:morning|evening|night))', () => [{ kind: 'dayInterval', dayCount: 2 }]),
   createRule('(?:on )?the same day (?:each|every|of the|of each) week', () => [{ kind: 'dayInterval', dayCount: 7 }]),
   createRule(`${EVERY} week|weekly|(?:a|per) week`, () => [{ kind: 'dayInterval', dayCount: 7 }]),
-  createRule(`(?:${EVERY}|a|per|/) day|daily`, () => [DAILY]),
+  createRule(`(?:${EVERY}|a|per|/) day|daily`, () => [DAILY, { kind: 'perDay', text: 'daily' }]),
   createRule(`(?:${EVERY}|once (?:a|per))(?= (?:morning|afternoon|evening|night|bedtime|am|pm|noon) )`, () => [DAILY]),
 ];
 
@@ -69,7 +69,7 @@ export const COURSE_RULES: PhraseRule[] = [
     { kind: 'start', dayOffset: day === 'tomorrow' ? 1 : 0 },
   ]),
   createRule(
-    `(?:start|starting|begin|beginning) (?:taking |take |on )?(?:the )?(?:(?:${RANGE} )?(?:days?|weeks?|hours?) )?(?:before|after|of|following)`,
+    `(?:start|starting|begin|beginning) (?:taking |take |on )?(?:the )?(?:(?:${RANGE} )?(?:days?|weeks?|hours?) )?(?:before|after|of|following)|after (?:completing|finishing|completion|you finish)`,
     () => [
       { kind: 'start', dayOffset: null },
       { kind: 'preposition', text: 'after' },

@@ -47,6 +47,7 @@ type MarkerKind =
   | 'advice'
   | 'negation'
   | 'neutral'
+  | 'route'
   | 'and'
   | 'or'
   | 'comma'
@@ -55,6 +56,8 @@ type MarkerKind =
   /** A span shorter than a day, as in "for 12 hours". */
   | 'shortSpan'
   | 'whileAwake'
+  /** Accompanies a "daily" that has no count, after which an amount may be the day's total. */
+  | 'perDay'
   | 'number'
   /** Text that can change the schedule and is not understood. */
   | 'blocker'
@@ -99,4 +102,18 @@ export function filterPhrases<Kind extends SchedulePhrase['kind'] | 'dailyLimit'
 
 export function hasPhrase(phrases: readonly Phrase[], ...kinds: Phrase['kind'][]): boolean {
   return phrases.some(({ kind }) => kinds.includes(kind));
+}
+
+export function hasFrequency(phrases: readonly Phrase[]): boolean {
+  return hasPhrase(
+    phrases,
+    'timesPerDay',
+    'timesPerWeek',
+    'minuteInterval',
+    'dayInterval',
+    'monthly',
+    'time',
+    'meals',
+    'weekdays',
+  );
 }

@@ -1,4 +1,4 @@
-import { isWithinOneEdit } from '../spelling';
+import { isWithinEditDistance } from '../spelling';
 import { AUXILIARY_RULES } from './auxiliaryRules';
 import { DOSE_RULES, LIMIT_RULES } from './doseRules';
 import { COURSE_RULES, FREQUENCY_RULES } from './frequencyRules';
@@ -10,11 +10,17 @@ import { ADVICE_OPENERS, EVENT_WORDS, PREPOSITIONS, SCHEDULE_WORDS, VERBS } from
 /** The first rule that matches wins. */
 const RULES = [...LIMIT_RULES, ...AUXILIARY_RULES, ...COURSE_RULES, ...FREQUENCY_RULES, ...TIME_RULES, ...DOSE_RULES];
 const BARE_NUMBER = new RegExp(`^${RANGE}$`);
-const FREQUENCY_WORDS = 'twice three times daily every other night weeks hours until except dinner lunch'.split(' ');
+const GUARDED_WORDS = [
+  ...'twice three daily night dinner lunch prn'.split(' '),
+  ...[...SCHEDULE_WORDS].filter((word) => word.length > 4),
+];
 
-/** A garbled schedule word must not pass as part of an indication. */
-function resemblesFrequencyWord(word: string): boolean {
-  return FREQUENCY_WORDS.some((frequencyWord) => isWithinOneEdit(word, frequencyWord));
+/** A garbled, cut or unlisted schedule word must not pass as part of an indication. */
+function resemblesScheduleWord(word: string): boolean {
+  return (
+    /day|night|week|month|hour|twice/.test(word) ||
+    GUARDED_WORDS.some((guardedWord) => guardedWord.startsWith(word) || isWithinEditDistance(word, guardedWord, 1))
+  );
 }
 
 function classifyToken(text: string): Phrase {
@@ -23,15 +29,13 @@ function classifyToken(text: string): Phrase {
   if (text === '-') return { kind: 'neutral', text };
   if (text === 'and' || text === 'or') return { kind: text, text };
   if (BARE_NUMBER.test(text)) return { kind: 'number', text };
-  if (!/^[a-z]+$/.test(text) || SCHEDULE_WORDS.has(text) || text === 'tomorrow' || text === 'tonight') {
-    return { kind: 'blocker', text };
-  }
+  if (!/^[a-z]+$/.test(text) || SCHEDULE_WORDS.has(text)) return { kind: 'blocker', text };
   if (VERBS.has(text)) return { kind: 'verb', text };
   if (PREPOSITIONS.has(text)) return { kind: 'preposition', text };
   if (ADVICE_OPENERS.has(text)) return { kind: 'advice', text };
   if (EVENT_WORDS.has(text)) return { kind: 'event', text };
   if (isKnownWord(text)) return { kind: 'neutral', text };
-  return { kind: resemblesFrequencyWord(text) ? 'blocker' : 'unknown', text };
+  return { kind: resemblesScheduleWord(text) ? 'blocker' : 'unknown', text };
 }
 
 function readPhrasesAt(text: string, index: number): { phrases: Phrase[]; endIndex: number } {

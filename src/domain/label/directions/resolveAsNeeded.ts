@@ -1,53 +1,40 @@
 import type { AsNeededDirections } from '../parsedDirections';
+import { createWordSet } from '../spelling';
 import { areAllPhrasesAccountedFor } from './accountForPhrases';
-import { splitClauses } from './clauses';
-import { filterPhrases, hasPhrase, isSchedulePhrase, type Dose, type Phrase } from './phrase';
+import { getMaxDoseCount, getMinIntervalMinutes } from './asNeededLimits';
+import { splitClauses, type Clause } from './clauses';
+import { hasFrequency, hasPhrase, isSchedulePhrase, type Phrase } from './phrase';
 
 /** Words that say when a dose is needed. In as-needed directions they add no scheduled dose. */
-const CONDITION_WORDS = [
-  'if',
-  'when',
-  'onset',
-  'sign',
-  'first',
-  'may',
-  'can',
-  'only',
-  'up',
-  'once',
-  'no',
-  'not',
-  'during',
-];
-const SYMPTOM_WORDS = ['stool', 'movement', 'diaper', 'repeat'];
-const REGIMEN_CHANGE_WORDS = ['increase', 'decrease', 'taper', 'sliding', 'except', 'alternate', 'plus', 'instead'];
-const FREQUENCY_KINDS = ['timesPerDay', 'minuteInterval', 'dayInterval', 'time', 'meals', 'weekdays'] as const;
+const CONDITION_WORDS = createWordSet(
+  'if when onset sign first may can only up once no not during stool movement diaper every or period above greater than',
+);
+const EXTRA_DOSE_WORDS = createWordSet('may can repeat');
+const REGIMEN_CHANGE_WORDS = createWordSet('increase decrease taper sliding except plus instead');
 
-function isWordIn(phrase: Phrase, words: readonly string[]): boolean {
-  return 'text' in phrase && words.includes(phrase.text);
+function hasWord(phrases: readonly Phrase[], words: ReadonlySet<string>): boolean {
+  return phrases.some((phrase) => 'text' in phrase && words.has(phrase.text));
 }
 
-/** Returns true when "as needed" may add to scheduled doses: "twice daily and as needed", "daily. May repeat if needed". */
+/** Returns true when "as needed" adds to other doses: "twice daily and as needed", "now. Repeat if needed". */
 function isAddedToSchedule(leadingPhrases: readonly Phrase[]): boolean {
-  const frequencyIndex = leadingPhrases.findIndex((phrase) => hasPhrase([phrase], ...FREQUENCY_KINDS));
-  if (frequencyIndex === -1) return false;
-  const laterPhrases = leadingPhrases.slice(frequencyIndex);
+  const index = leadingPhrases.findIndex((phrase) => hasFrequency([phrase]) || phrase.kind === 'courseDays');
+  if (index === -1) return false;
+  const laterPhrases = leadingPhrases.slice(index);
   return (
-    hasPhrase(leadingPhrases.slice(-1), 'and', 'or') ||
-    laterPhrases.some(
-      (phrase) => phrase.kind === 'verb' || phrase.kind === 'advice' || isWordIn(phrase, ['may', 'can', 'repeat']),
-    )
+    hasPhrase(laterPhrases.filter(({ kind }) => kind !== 'neutral').slice(-1), 'and', 'or') ||
+    hasPhrase(laterPhrases, 'verb', 'advice') ||
+    (hasPhrase(laterPhrases, 'sentenceEnd') && hasPhrase(laterPhrases, 'unknown')) ||
+    (hasPhrase(laterPhrases.slice(0, 2), 'perDay') && hasPhrase(laterPhrases, 'timesPerDay', 'minuteInterval')) ||
+    hasWord(laterPhrases, EXTRA_DOSE_WORDS)
   );
 }
 
 function isLeadUnderstood(leadingPhrases: readonly Phrase[]): boolean {
-  const repeatIndex = leadingPhrases.findIndex((phrase) => isWordIn(phrase, ['repeat']));
-  const instruction = (repeatIndex === -1 ? leadingPhrases : leadingPhrases.slice(0, repeatIndex)).map(
-    (phrase): Phrase =>
-      isWordIn(phrase, [...CONDITION_WORDS, ...SYMPTOM_WORDS]) || phrase.kind === 'or'
-        ? { kind: 'preposition', text: '' }
-        : phrase,
-  );
+  const repeatIndex = leadingPhrases.findIndex((phrase) => phrase.kind === 'blocker' && phrase.text === 'repeat');
+  const instruction = leadingPhrases
+    .slice(0, repeatIndex === -1 ? undefined : repeatIndex)
+    .map((phrase): Phrase => (hasWord([phrase], CONDITION_WORDS) ? { kind: 'preposition', text: '' } : phrase));
   return (
     !hasPhrase(leadingPhrases, 'then') &&
     !isAddedToSchedule(leadingPhrases) &&
@@ -57,39 +44,21 @@ function isLeadUnderstood(leadingPhrases: readonly Phrase[]): boolean {
 
 /** Returns true when the text after "as needed" starts another regimen, as in "and every night". */
 function hasSecondRegimen(trailingPhrases: readonly Phrase[]): boolean {
-  const phrases = trailingPhrases.filter((phrase) => isSchedulePhrase(phrase) || phrase.kind === 'and');
   return (
-    trailingPhrases.some((phrase) => isWordIn(phrase, REGIMEN_CHANGE_WORDS)) ||
-    phrases.some(({ kind }, index) => kind === 'then' && index < phrases.length - 1) ||
+    hasWord(trailingPhrases, REGIMEN_CHANGE_WORDS) ||
+    hasPhrase(trailingPhrases.filter(isSchedulePhrase).slice(0, -1), 'then') ||
     trailingPhrases.some(
-      ({ kind }, index) => kind === 'and' && hasPhrase(trailingPhrases.slice(index + 1, index + 2), ...FREQUENCY_KINDS),
+      ({ kind }, index) => kind === 'and' && hasFrequency(trailingPhrases.slice(index + 1, index + 2)),
     )
   );
 }
 
-function getMaxDoseCount(phrases: readonly Phrase[], dose: Dose | null): number | null {
-  const counts = filterPhrases(phrases, 'timesPerDay').map(({ count }) => count.max);
-  const isOnceDaily =
-    counts.length === 0 &&
-    filterPhrases(phrases, 'dayInterval').some(({ dayCount }) => dayCount === 1) &&
-    filterPhrases(phrases, 'time').length <= 1 &&
-    !hasPhrase(phrases, 'minuteInterval', 'meals');
-  const limits = filterPhrases(phrases, 'dailyLimit').flatMap(({ amount, unit }) => {
-    if (unit === 'dose') return [amount];
-    // With a range, the larger dose gives the count that stays within the limit.
-    return dose && unit !== null && unit === dose.unit ? [amount / dose.amount.max] : [];
-  });
-  const maxDoseCount = Math.floor(Math.min(...counts, ...limits, isOnceDaily ? 1 : Infinity));
-  return Number.isFinite(maxDoseCount) && maxDoseCount >= 1 ? maxDoseCount : null;
-}
-
-function getMinIntervalMinutes(phrases: readonly Phrase[]): number | null {
-  const minutes = phrases.flatMap((phrase) => {
-    if (phrase.kind === 'minuteInterval') return [phrase.minutes.min];
-    if (phrase.kind === 'timesPerWeek' && phrase.count === 1) return [7 * 24 * 60];
-    return phrase.kind === 'dayInterval' && phrase.dayCount > 1 ? [phrase.dayCount * 24 * 60] : [];
-  });
-  return Math.round(Math.max(0, ...minutes)) || null;
+/** A later amount is harmless when it repeats the directions, or has no timing of its own, as a limit has none. */
+function isSeparateDosage(clause: Clause, firstClause: Clause): boolean {
+  if (!hasPhrase(firstClause.phrases, 'asNeeded')) return true;
+  return hasPhrase(clause.phrases, 'asNeeded')
+    ? clause.dose?.amount.min !== firstClause.dose?.amount.min
+    : hasFrequency(clause.phrases);
 }
 
 export function resolveAsNeeded(phrases: readonly Phrase[]): AsNeededDirections | null {
@@ -97,15 +66,12 @@ export function resolveAsNeeded(phrases: readonly Phrase[]): AsNeededDirections 
   if (!isLeadUnderstood(phrases.slice(0, asNeededIndex)) || hasSecondRegimen(phrases.slice(asNeededIndex))) return null;
 
   const [clause, ...otherClauses] = splitClauses(phrases) ?? [];
-  if (!clause) return null;
+  if (!clause || otherClauses.some((other) => isSeparateDosage(other, clause))) return null;
   const { dose } = clause;
-  const hasOtherDose = otherClauses.some(
-    (other) =>
-      other.dose !== null &&
-      (other.dose.amount.min !== dose?.amount.min ||
-        hasPhrase(clause.phrases, 'asNeeded') !== hasPhrase(other.phrases, 'asNeeded')),
-  );
-  if (hasOtherDose || (dose !== null && (dose.amount.min <= 0 || dose.amount.min > dose.amount.max))) return null;
+  const isDoseTrailing = phrases.findIndex(({ kind }) => kind === 'dose') > asNeededIndex;
+  // An amount after "as needed" is the dose only if nothing before it could make it a limit.
+  if (isDoseTrailing && hasPhrase(phrases, 'blocker', 'negation')) return null;
+  if (dose !== null && (dose.amount.min <= 0 || dose.amount.min > dose.amount.max)) return null;
   return {
     kind: 'asNeeded',
     quantity: dose?.amount.min ?? null,

@@ -1,8 +1,8 @@
 import { EVERY_DAY, listWeekdays, type WeekdayMask } from '../../time/weekdays';
-import type { Dosage, Recurrence } from '../parsedDirections';
+import { countTimesPerDay, type DailyTiming, type Dosage, type Recurrence } from '../parsedDirections';
 import type { Clause } from './clauses';
 import { resolveDailyTiming } from './dailyTiming';
-import { filterPhrases, hasPhrase, type Phrase } from './phrase';
+import { filterPhrases, hasPhrase, type Dose, type Phrase } from './phrase';
 
 const MAX_INTERVAL_DAY_COUNT = 365;
 
@@ -32,6 +32,14 @@ function resolveRecurrence(phrases: readonly Phrase[], weekdayMask: WeekdayMask 
   return isValid && otherDayCounts.length === 0 ? { kind: 'interval', dayCount } : null;
 }
 
+/** "2 tablets daily, morning and evening" may mean 2 at each time or 2 in all. */
+function canBeDailyTotal(dose: Dose | null, phrases: readonly Phrase[], timing: DailyTiming): boolean {
+  if (!dose || dose.amount.min === 1 || !hasPhrase(phrases, 'perDay')) return false;
+  if (hasPhrase(phrases, 'timesPerDay', 'minuteInterval')) return false;
+  const isCountPerMeal = hasPhrase(phrases, 'meals') && !hasPhrase(phrases, 'time') && dose.amount.min === 3;
+  return countTimesPerDay(timing) > 1 || isCountPerMeal;
+}
+
 export function getNamedWeekdays(phrases: readonly Phrase[]): WeekdayMask | null {
   const masks = filterPhrases(phrases, 'weekdays').map(({ mask }) => mask);
   return masks.length === 0 ? null : masks.reduce((union, mask) => union | mask);
@@ -48,6 +56,6 @@ export function resolveClause({ dose, phrases }: Clause, otherWeekdayMask: Weekd
 
   const recurrence = resolveRecurrence(phrases, weekdayMask);
   const timing = resolveDailyTiming(phrases, hasRecurrence);
-  if (!recurrence || !timing) return null;
+  if (!recurrence || !timing || canBeDailyTotal(dose, phrases, timing)) return null;
   return { quantity: dose?.amount.min ?? null, timing, weekdayMask: weekdayMask ?? EVERY_DAY, recurrence };
 }

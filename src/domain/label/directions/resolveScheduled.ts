@@ -1,4 +1,4 @@
-import { EVERY_DAY } from '../../time/weekdays';
+import { EVERY_DAY, listWeekdays } from '../../time/weekdays';
 import { countTimesPerDay, type Dosage, type ScheduledDirections, type StatedEnd } from '../parsedDirections';
 import { areAllPhrasesAccountedFor } from './accountForPhrases';
 import { splitClauses, type Clause } from './clauses';
@@ -66,9 +66,22 @@ function removeRepetition(clauses: Clause[]): Clause[] {
   return isRepetition ? clauses.slice(0, 1) : clauses;
 }
 
+function isCountMissing(phrases: readonly Phrase[]): boolean {
+  const hasPluralUnit = phrases.some(
+    (phrase) => 'text' in phrase && /^(?:tablets|capsules|units|ml)$/.test(phrase.text),
+  );
+  return hasPluralUnit && !hasPhrase(phrases, 'dose');
+}
+
+/** "On Monday" may mean one Monday, unless something says that it repeats. */
+function isSingleDate(phrases: readonly Phrase[]): boolean {
+  const weekdayCount = listWeekdays(getNamedWeekdays(phrases) ?? 0, 0).length;
+  return weekdayCount === 1 && !hasPhrase(phrases, 'dayInterval', 'timesPerWeek', 'duration', 'otherWeekdays');
+}
+
 export function resolveScheduled(phrases: readonly Phrase[]): ScheduledDirections | null {
   const allClauses = areAllPhrasesAccountedFor(phrases) ? splitClauses(phrases) : null;
-  if (!allClauses) return null;
+  if (!allClauses || isCountMissing(phrases) || isSingleDate(phrases)) return null;
   const clauses = removeRepetition(allClauses);
   const [unit = null, ...otherUnits] = new Set(clauses.flatMap(({ dose }) => dose?.unit ?? []));
   if (otherUnits.length > 0) return null;

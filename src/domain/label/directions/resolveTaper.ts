@@ -1,7 +1,7 @@
 import type { TaperStep } from '../../schedule/schedule';
 import { countTimesPerDay, type DailyTiming, type ScheduledDirections } from '../parsedDirections';
 import type { Clause } from './clauses';
-import { filterPhrases, hasPhrase, type Phrase } from './phrase';
+import { filterPhrases, hasFrequency, hasPhrase, type Phrase } from './phrase';
 import { resolveClause, type ResolvedClause } from './resolveClause';
 
 /** Returns null for an open-ended step, and NaN for a length that is a range or contradicts `firstDay`. */
@@ -11,10 +11,6 @@ function getStepDayCount(phrases: readonly Phrase[], firstDay: number): number |
     ...filterPhrases(phrases, 'courseDays').map(({ days }) => (days.min === firstDay ? days.max - days.min + 1 : NaN)),
   ]);
   return dayCounts.size > 1 ? NaN : ([...dayCounts][0] ?? null);
-}
-
-function hasFrequency(phrases: readonly Phrase[]): boolean {
-  return hasPhrase(phrases, 'timesPerDay', 'timesPerWeek', 'minuteInterval', 'dayInterval', 'monthly', 'time', 'meals');
 }
 
 /** A step with no frequency is once daily when it lasts one day or follows a once-daily step. */

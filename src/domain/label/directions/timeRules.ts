@@ -7,8 +7,11 @@ const WEEKDAYS = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'frida
 const WEEKDAY = `(?:${WEEKDAYS.join('|')}|sun)`;
 const WEEKDAY_LIST = `${WEEKDAY}(?: (?:, |/ )?(?:and )?(?:on |every )?${WEEKDAY}){0,6}`;
 
-const OFFSET = `(?:at least |about |within )?(?:${RANGE}|an) (?:an )?(?:minutes|hours?) (?:before|after|of)(?: to)?`;
+const SPAN = `(?:${RANGE} minutes to )?(?:${RANGE}|an) (?:an )?(?:minutes|hours?)`;
+const OFFSET = `(?:at least |about |within )?${SPAN} (?:before (?:(?:a )?(?:meals?|food|eating) )?or ${SPAN} )?(?:before|after|following|of)(?: to)?`;
 const LEAD_IN = `(?:(${OFFSET}) |(?:in|at|with|before|after|upon|on|during)(?: to)? )?(?:(?:the|your|a) )?`;
+
+const WEEKLY: Phrase = { kind: 'dayInterval', dayCount: 7 };
 
 const NAMED_TIMES: [NamedTime, string][] = [
   ['breakfast', 'breakfast|(?:morning|am) meals?|first (?:main )?meal(?: of (?:the )?day)?'],
@@ -47,7 +50,10 @@ function parseWeekdayRange([first, last]: (string | undefined)[]): number {
 export const TIME_RULES: PhraseRule[] = [
   createMarkerRule('advice', '(?:in|from|to) (?:the |direct )?sun|sun exposure'),
   createMarkerRule('neutral', 'morning sickness|night (?:sweats|terrors|cramps)'),
-  createMarkerRule('blocker', '(?:this|tomorrow|next) (?:morning|afternoon|evening)|(?:morning|night|evening) of'),
+  createMarkerRule(
+    'blocker',
+    '(?:this|tomorrow|next) (?:morning|afternoon|evening)|(?:morning|night|evening) of|(?:school|work) (?:every )?(?:morning|night)',
+  ),
   createRule(String.raw`(?:at )?(1[0-2]|0?[1-9])(?::([0-5]\d))? (am|pm)`, createTwelveHourTime),
   // "8:00" may be morning or evening; a leading zero or an hour over 12 marks the 24-hour clock.
   createRule(String.raw`(?:at )?(0\d|1[3-9]|2[0-3]):([0-5]\d)`, ([hour, minute]) =>
@@ -72,15 +78,15 @@ export const TIME_RULES: PhraseRule[] = [
   createRule(`${LEAD_IN}meals`, () => [{ kind: 'meals' }]),
   createMarkerRule('preposition', OFFSET),
 
-  createRule(`(?:on |every |from )?(${WEEKDAY}) (?:through|to|-) (${WEEKDAY})(?! -)`, (groups) => [
+  createRule(`(?:on |every |from )?(${WEEKDAY}) (?:through|to|-) (?:every )?(${WEEKDAY})(?! -)`, (groups) => [
     { kind: 'weekdays', mask: parseWeekdayRange(groups) },
   ]),
-  createRule(`(?:except|but not) (?:on |for )?(${WEEKDAY_LIST})`, ([list]) => [
+  createRule(`(?:except|but not) (?:on |for )?(?:every )?(${WEEKDAY_LIST})`, ([list]) => [
     { kind: 'weekdays', mask: EVERY_DAY & ~parseWeekdayList(list) },
   ]),
   createRule(
-    `(?:only )?(?:on |every |each )?(${WEEKDAY}(?: - ${WEEKDAY}){2,6}|${WEEKDAY_LIST})(?: only)?`,
-    ([list]) => [{ kind: 'weekdays', mask: parseWeekdayList(list) }],
+    `(?:only )?(?:on )?(every |each )?(${WEEKDAY}(?: - ${WEEKDAY}){2,6}|${WEEKDAY_LIST})(?: only)?`,
+    ([every, list]) => [{ kind: 'weekdays', mask: parseWeekdayList(list) }, ...(every === undefined ? [] : [WEEKLY])],
   ),
   createRule('(?:on )?(?:all |the |all the )(?:other|remaining) days(?: of the week)?|the rest of the week', () => [
     { kind: 'otherWeekdays' },

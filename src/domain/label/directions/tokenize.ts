@@ -1,4 +1,4 @@
-import { isWithinOneEdit } from '../spelling';
+import { isWithinEditDistance } from '../spelling';
 import { normalizeNumbers, NUMBER_WORDS } from './numbers';
 import { UNITS_BY_WORD } from './units';
 import {
@@ -37,8 +37,8 @@ const REWRITES: [RegExp, string][] = [
   [/\bq\.(?=[a-z\d])/g, 'q'],
   [/\bw\/o\b/g, 'without'],
   [/\b(tabs?|caps?|tsp|oz|hrs?|mins?|max|approx)\.(?= [a-z\d])/g, '$1'],
-  [/\b[a-z]\d\d\.\d{1,3}\b|\b(?:[bdk]-?\d{1,2}|a1c|covid-?19|omega-?3|h2o)\b/g, 'code'],
-  [/([1-9]),(\d{3})\b/g, '$1$2'],
+  [/\b[a-pr-w]\d\d(?:\.\d{1,3})?\b|\b(?:[bdk]-?\d{1,2}|a1c|covid-?19|omega-?3|h2o|code [a-f])\b/g, 'name'],
+  [/\b([1-9]\d{0,2}),(\d{3})\b/g, '$1$2'],
   [/(\d),(\d{1,2}\b)/g, '$1.$2'],
   // A period that follows a word ends a sentence and is not the point of ".5".
   [/([a-z]{2})\.(?=\d)/g, '$1 ? '],
@@ -56,7 +56,7 @@ export function isKnownWord(word: string): boolean {
 
 function correctSpelling(word: string): string {
   if (word.length < 5 || isKnownWord(word)) return word;
-  return [...CORRECTABLE_WORDS].find((candidate) => isWithinOneEdit(word, candidate)) ?? word;
+  return [...CORRECTABLE_WORDS].find((candidate) => isWithinEditDistance(word, candidate, 1)) ?? word;
 }
 
 /** Returns lower-case words, decimal numbers and punctuation, with abbreviations expanded and typos corrected. */

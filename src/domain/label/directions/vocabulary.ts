@@ -44,13 +44,19 @@ const SPELLINGS: Record<string, string> = {
   maximum: 'max',
   through: 'thru',
   until: 'till til untill',
-  monday: 'mon mondays',
-  tuesday: 'tue tues tuesdays',
-  wednesday: 'wed weds wednesdays',
-  thursday: 'thu thur thurs thursdays',
-  friday: 'fri fridays',
-  saturday: 'sat saturdays',
-  sunday: 'sundays',
+  monday: 'mon',
+  tuesday: 'tue tues',
+  wednesday: 'wed weds',
+  thursday: 'thu thur thurs',
+  friday: 'fri',
+  saturday: 'sat',
+  'every monday': 'mondays',
+  'every tuesday': 'tuesdays',
+  'every wednesday': 'wednesdays',
+  'every thursday': 'thursdays',
+  'every friday': 'fridays',
+  'every saturday': 'saturdays',
+  'every sunday': 'sundays',
   'monday wednesday friday': 'mwf',
 };
 
@@ -67,7 +73,7 @@ export const CORRECTABLE_WORDS = createWordSet(`
 
 export const VERBS = createWordSet(`
   take give use apply inject inhale instill insert place put chew dissolve swallow swish spray administer mix drink
-  infuse rub massage nebulize sprinkle suck gargle consume dispense unwrap spread smear inh inj test`);
+  infuse rub massage nebulize sprinkle suck gargle consume dispense unwrap spread smear inh inj test add irrigate instil dilute stir`);
 
 /** Words that begin an indication, a body site or a method, in which unknown words are tolerated. */
 export const PREPOSITIONS = createWordSet(`
@@ -77,7 +83,8 @@ export const PREPOSITIONS = createWordSet(`
 export const ADVICE_OPENERS = createWordSet(`
   shake rinse wash finish complete keep store refrigerate protect discard remove rotate call contact notify report see
   check monitor measure follow stay remain sit wait leave allow cover prime spit expectorate clean wear replace replaces
-  caution warning note indication indications diagnosis dx icd separate eat brush schedule generic limit`);
+  caution warning note indication indications diagnosis dx icd separate eat brush schedule generic limit
+  needs must let`);
 
 /** Words that can change a schedule. Outside a recognized phrase, each one makes the directions unsupported. */
 export const SCHEDULE_WORDS = createWordSet(`
@@ -87,10 +94,12 @@ export const SCHEDULE_WORDS = createWordSet(`
   cycles if unless when whenever while during only no not instead depending based according first second third last next
   final initial initially loading maintenance followed following subsequent until once single stat time times hour
   hours hourly minutes day days daytime week weeks weekend weekends weekday weekdays month months year years yearly
-  annually quarterly biweekly bimonthly semiweekly biw tiw nights half quarter third divided split few several couple
+  annually quarterly biweekly bimonthly semiweekly biw tiw nights half quarter divided split few several couple
   needed desired tolerated occasionally sometimes onset sign snacks even odd per up more less above below greater than
-  menses menstruation period start starting begin beginning resume restart continuous continuously midnight may can
-  am pm x hundred thousand plus but sun dialysis ii iii iv am/pm feeding feedings diaper stool movement`);
+  menses menstruation period start starting begin beginning resume restart midnight may can
+  am pm x hundred thousand plus but sun dialysis ii iii feeding feedings diaper stool movement
+  tomorrow tonight spring summer autumn winter season january february march april june july august september october
+  november december discontinue discontinued cancel cancelled change switch`);
 
 /** One-time events. With one of them, a time of day does not imply "every day". */
 export const EVENT_WORDS = createWordSet(`
@@ -103,7 +112,7 @@ export const NEUTRAL_WORDS = createWordSet(`
   directions patient pt should make sure try well whole slowly gently thoroughly completely immediately preferably
   approximately about regularly routinely consistently scheduled continue ongoing indefinitely thereafter total dosage
   mouth moth oral orally route topical topically externally external transdermal transdermally subcutaneous
-  subcutaneously subcut subq sq sc subcutaneously sub cutaneous intramuscular intramuscularly im intravenous
+  subcutaneously subcut subq sq sc iv sub cutaneous intramuscular intramuscularly im intravenous
   intravenously sublingual sublingually sl buccal buccally rectal rectally pr vaginal vaginally pv intravaginally nasal
   nasally intranasal intranasally ophthalmic otic inhaled nebulization nebulized nebulizer neb inhaler spacer given
   taken applied injected swallowed chewed tube peg ou os od au ad skin tongue cheek eye eyes eyelid eyelids lid ear ears
@@ -115,5 +124,7 @@ export const NEUTRAL_WORDS = createWordSet(`
   alcohol crush cut break open blood pressure bp sugar cholesterol diabetes heart thyroid pain anxiety depression mood
   sleep insomnia nausea vomiting cough allergy allergies infection swelling edema fever itching rash acne reflux gerd
   constipation diarrhea hypertension htn seizures asthma wheezing breath spasm spasms headache migraine supplement
-  vitamin prevention adhd weight tight sight height might fight there they them yours heals sever severe moderate mild
-  weak tones dry new home school gone course bottle brand ok thank thanks`);
+  vitamin prevention adhd shower eating swallowing acid skin liver lung lungs scalp scales scaly bad continuously aerosol soln susp concentrate spoonful
+  weight tight sight height might fight there they them yours heals sever severe moderate mild
+  weak tones dry new home school gone course bottle brand ok thank thanks s es instr name gas gum lip leg hip old hot eat
+  otc uti ibs chf dvt gi flu oil jaw toe fat tea iron hair chest back neck gout wound pump`);

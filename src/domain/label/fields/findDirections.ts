@@ -1,17 +1,21 @@
 import { hasPhrase } from '../directions/phrase';
 import { readPhrases } from '../directions/readPhrases';
-import { isMostlyUpperCase, isUpperCase, listWords, type LabelLine } from '../labelLine';
-import { CONNECTING_WORDS, isWholeWord } from '../labelWords';
-import { cleanDirectionsLine, type CleanLine, type LineStyle } from './cleanDirectionsLine';
-import { findBrandReference, isFieldLine, isManufacturerLine, isNoticeLine } from './lineKinds';
-import { findStrength } from './strength';
+import { isMostlyUpperCase, listWords, type LabelLine } from '../labelLine';
+
+import { cleanDirectionsLine, type CleanLine } from './cleanDirectionsLine';
+import {
+  continuesDirections,
+  extractDirectionsText,
+  isIncomplete,
+  removeTrailingField,
+} from './directionsContinuation';
+import { isNoticeLine } from './lineKinds';
 
 const VERB =
   /(?:\b(?:take|give|apply|inject|inhale|instill|insert|place|put|chew|dissolve|use|spray|swish|mix|shake|follow|rinse|drink|unwrap|administer|swallow|rub|infuse|test)|(?<=[a-z]{2})TAKE)(?![a-z])(?! (?:before|by)\b(?! mouth)|:)/i;
 const CAPTION = /\b(?:sig|directions?|instructions?) ?: ?/i;
 const VERBLESS_START =
   /^(?:\S{1,4} )?(?:\d[\d./-]{0,4}|one|two) ?(?:tab|cap|drop|puff|spray|ml|teaspoon)[a-z()]* (?:by|po|orally|every|daily|once|twice|three|in|at|[1-4] times)\b/i;
-const PANEL_BOX = /^(?:MORNING|MIDDAY|EVENING|BEDTIME|\d|TABLETS?|CAPSULES?| )+$/;
 const MAX_START_COUNT = 6;
 const MAX_LINE_COUNT = 10;
 const MAX_SKIPPED_LINE_COUNT = 4;
@@ -36,53 +40,9 @@ function hasStrayEdge({ text }: LabelLine): boolean {
   return /^[^\w(#"+-]|[|‘’“”~_=\\{}[\]«»]|^[a-z]{1,2} [A-Z]{2}|[A-Z]{2} [a-z]{1,2}$/.test(text);
 }
 
-function isMedicationLine(text: string): boolean {
-  const strength = findStrength(text);
-  const words = listWords(text.slice(0, strength?.startIndex ?? 0));
-  return (
-    words.some((word) => word.length > 4 && !isWholeWord(word)) && !words.some((word) => CONNECTING_WORDS.has(word))
-  );
-}
-
-function isOtherField(text: string): boolean {
-  return isFieldLine(text) || isManufacturerLine(text) || findBrandReference(text) !== -1 || isMedicationLine(text);
-}
-
-/** Returns the lower-case words that end a line of another panel: "day" in "RPH: G. Chen day". */
-function findPanelRemainder(text: string): string {
-  const tokens = text.split(' ');
-  let index = tokens.length;
-  while (index > 0 && /^(?:[a-z]+|\d\d?)[.,]?$/.test(tokens[index - 1] ?? '')) index -= 1;
-  const remainder = tokens.slice(index).join(' ');
-  return listWords(remainder).some((word) => word.length > 2 && isWholeWord(word)) ? remainder : '';
-}
-
-/** Removes a field that shares the line and follows the directions. */
-function removeTrailingField(text: string): string {
-  const index = text.search(/ (?:qty|quantity|refills?|rx|ndc|mf[gr]|prescriber|dr\.)[ :#]/i);
-  return index === -1 ? text : text.slice(0, index);
-}
-
-function isIncomplete(text: string): boolean {
-  const lastWord = listWords(text).at(-1) ?? '';
-  return !text.endsWith('.') && (CONNECTING_WORDS.has(lastWord) || /^\d/.test(lastWord));
-}
-
-function continuesDirections(text: string, previousText: string, style: LineStyle, isAdjacent: boolean): boolean {
-  const words = listWords(text);
-  const hasWholeWord = words.some((word) => word.length > 2 && isWholeWord(word));
-  if (words.length === 0 || (style.isUpperCase && !isMostlyUpperCase(text))) return false;
-  if (!isAdjacent) return hasWholeWord && (style.isUpperCase ? isIncomplete(previousText) : /^[a-z\d]/.test(text));
-  if (isIncomplete(previousText) || hasWholeWord) return true;
-  // A line of unknown words continues an indication, and a short one may be all that is left of a cut word.
-  return (
-    words.length === 1 && !style.isNoisy && !previousText.endsWith('.') && (style.isUpperCase || /^[a-z]/.test(text))
-  );
-}
-
 function collectLines(firstLine: LabelLine, laterLines: readonly LabelLine[], isNoisy: boolean): DirectionsLine[] {
   const firstText = removeTrailingField(firstLine.text.slice(findStartIndex(firstLine.text)));
-  const styleText = (firstText || (laterLines[0]?.text ?? '')).slice(0, 12);
+  const styleText = firstText || (laterLines[0]?.text ?? '');
   const style = { isUpperCase: isMostlyUpperCase(styleText), isNoisy };
   const lines = [{ ...cleanDirectionsLine(firstText, '', laterLines[0]?.text ?? '', style), line: firstLine }];
   let skippedCount = 0;
@@ -90,14 +50,13 @@ function collectLines(firstLine: LabelLine, laterLines: readonly LabelLine[], is
     if (skippedCount > MAX_SKIPPED_LINE_COUNT || lines.length === MAX_LINE_COUNT) break;
     const previousText = lines.at(-1)?.text ?? '';
     if (isNoticeLine(line.text) && !(skippedCount === 0 && isIncomplete(previousText))) break;
-    const ownText = removeTrailingField(line.text);
-    const isForeign = isOtherField(ownText) || (!style.isUpperCase && isUpperCase(ownText) && PANEL_BOX.test(ownText));
-    const text = isForeign ? (style.isUpperCase ? '' : findPanelRemainder(line.text)) : ownText;
-    const cleanLine = cleanDirectionsLine(text, previousText, laterLines[index + 1]?.text ?? '', style);
+    const nextText = laterLines[index + 1]?.text ?? '';
+    const text = extractDirectionsText(line.text, previousText, nextText, style);
+    const cleanLine = cleanDirectionsLine(text, previousText, nextText, style);
     if (continuesDirections(cleanLine.text, previousText, style, skippedCount === 0)) {
       lines.push({ ...cleanLine, line });
       skippedCount = 0;
-    } else if (isForeign || cleanLine.text !== '') {
+    } else if (text === '' || cleanLine.text !== '') {
       skippedCount += 1;
     }
   }
@@ -135,15 +94,4 @@ export function findDirections(lines: readonly LabelLine[]): DirectionsLine[] {
     .map((directionsLines) => ({ directionsLines, score: getScore(directionsLines) }))
     .sort((first, second) => second.score - first.score);
   return best && best.score > 0 ? best.directionsLines : [];
-}
-
-/** Returns upper-case directions in sentence case, and others as they are. */
-export function formatDirections(text: string): string {
-  if (!isMostlyUpperCase(text)) return text;
-  return text
-    .toLowerCase()
-    .replace(/(?:^|[.!] |["“](?=[a-z]))[a-z]|\b[ap]m\b|\b(?:mon|tues|wednes|thurs|fri|satur|sun)day/g, (match) =>
-      match.endsWith('day') ? match.charAt(0).toUpperCase() + match.slice(1) : match.toUpperCase(),
-    )
-    .replace(/(\b|\d)ml\b/g, '$1mL');
 }

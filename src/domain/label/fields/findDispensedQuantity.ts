@@ -3,7 +3,7 @@ import type { LabelField } from '../parsedLabel';
 
 /** The second group is the rest of a number that the recognizer split, as in "1 18". */
 const AMOUNT = String.raw`(\d{1,4}(?:\.\d{1,3})?)(?![\d/-])( \d\d(?![\d/.-]| ?(?:day|g|ml|ds|ref)))?`;
-const CAPTION = String.raw`\b(?:[qo0g]ty|quantity|quant?|qnty|disp|dispensed?)(?: (?:filled|dispensed))?[ .:;#]{0,4}`;
+const CAPTION = String.raw`\b(?:[qo0g]ty|quantity|quant?|qnty|disp(?:ense)?(?! ?#\d{4}))(?: (?:filled|dispensed))?[ .:;#]{0,4}`;
 
 const CAPTIONED = new RegExp(CAPTION + AMOUNT, 'i');
 const CAPTION_ALONE = new RegExp(`${CAPTION}$`, 'i');
@@ -19,7 +19,7 @@ const NUMBER_ALONE = /^(?:\D{1,4} ){0,2}\W{0,2}(\d{1,3})(?: \D{1,4}){0,2}$/;
 const COUNT_BEFORE_NAME = /^(\d{2,3}) (?:(?:tabs?|caps?|ml|gm?) )?[a-z]{3}/i;
 
 function readAmount(pattern: RegExp, line: LabelLine | undefined): LabelField<number> | null {
-  const [, amount = '', rest = ''] = pattern.exec(line?.text ?? '') ?? [];
+  const [, amount = '', rest = ''] = pattern.exec(line?.text.replace(/(?<=\d)O\b/, '0') ?? '') ?? [];
   const value = Number(amount.length === 1 ? amount + rest.trim() : amount);
   return line && value > 0 ? { value, sourceLines: line.sourceLines } : null;
 }

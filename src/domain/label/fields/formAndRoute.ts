@@ -39,9 +39,11 @@ export function findFormAndRoute(
   directionsText: string,
   products: readonly CatalogProduct[],
 ): { form: MedicationForm | null; route: MedicationRoute | null } {
+  const printedForm = findFirstMatch(FORM_PATTERNS, medicationText);
+  const directedForm = findFirstMatch(FORM_PATTERNS, directionsText);
+  // A solution may be drops, a spray or an injection, which only the directions tell.
   const form =
-    findFirstMatch(FORM_PATTERNS, medicationText) ??
-    findFirstMatch(FORM_PATTERNS, directionsText) ??
+    (printedForm === 'liquid' ? (directedForm ?? printedForm) : (printedForm ?? directedForm)) ??
     findSharedValue(products.map((product) => product.form));
   const route =
     findFirstMatch(ROUTE_PATTERNS, directionsText) ??

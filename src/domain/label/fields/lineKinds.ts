@@ -3,10 +3,10 @@ const CAPTION =
 const ADDRESS =
   /\b[A-Z]{2},? \d{5}\b|^\W{0,4}\d{2,5} (?:[a-z.]{1,20} ){1,3}(?:st|street|ave|avenue|rd|road|blvd|hwy|lane|ln)\b/i;
 const BRAND_REFERENCE =
-  /substitut|generic (?:for|equiv|of)|equivalent|common brand|brand ?(?:name|:)|compare to|same as|\bsub(?:st)? for|^\W{0,4}(?:ic|i\.c\.) /i;
+  /substitut|generic (?:for|equiv|of)|equivalent|common brand|brand ?(?:name|:)|compare to|same as|\bsub(?:st)? for/i;
 const MANUFACTURER = /^(?:\S{1,3} ){0,2}\W{0,2}(?:[mw][fe][gr]|manufacture[rd])\b/i;
 const NOTICE =
-  /\b(?:caution|warning|federal|important|information|pharmacy|walgreens|cvs|imprint(?:ed)?|keep out|reach of|side [12]|(?:round|oval|oblong)\b)|\bthis (?:is a|medic|drug)/i;
+  /\b(?:caution|warning|federal|important|information|pharmacy|walgreens|cvs|imprint(?:ed)?|keep out|reach of|side [12]|(?:round|oval|oblong)\b)|\bthis (?:is a|medic|drug)|^\W{0,4}may cause/i;
 
 /** Returns true for a line with a captioned field, a date, a telephone number or an address. */
 export function isFieldLine(text: string): boolean {

@@ -23,10 +23,10 @@ const ACRONYMS = createWordSet('dm ds hctz hfa apap smx smz tmp pm cf ac hc np f
 const MIN_NAME_WORD_LENGTH = 4;
 
 function isNameToken(token: string): boolean {
-  return /^[a-z][a-z/&.'-]*$|^[a-z]-?\d{1,2}$|^[a-z0-9]{0,2}[a-z]{3}[a-z015]*$|^\/$/i.test(token);
+  return /^[a-z][a-z/&.'-]*$|^[a-z]-?\d{1,2}$|^[a-z0-9]{0,2}[a-z]{3}[a-z015]*$|^\/$|^#\d$/i.test(token);
 }
 
-function isQualifier(word: string): boolean {
+export function isQualifier(word: string): boolean {
   const key = word.toLowerCase();
   return RELEASE_MARKERS.has(key) || SALTS.has(key) || ACRONYMS.has(key);
 }
@@ -48,7 +48,7 @@ export function listNameRuns(text: string): string[][] {
   const runs: string[][] = [[]];
   const spacedText = text.replace(/extended[ -]release/i, 'ER').replace(/delayed[ -]release/i, 'DR');
   for (const rawToken of spacedText.split(' ')) {
-    const token = rawToken.replace(/^[^a-z0-9/]{1,3}|[,.;|!'’”)-]{1,3}$/gi, '');
+    const token = rawToken.replace(/^[^a-z0-9/#]{1,3}|[,.;|!'’”)-]{1,3}$/gi, '');
     if (FORM_WORDS.has(token.toLowerCase())) continue;
     if (isNameToken(token)) runs.at(-1)?.push(token);
     else runs.push([]);

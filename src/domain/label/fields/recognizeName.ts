@@ -1,7 +1,7 @@
 import type { CatalogEntry, CatalogIndex } from '../../catalog/catalogMatch';
 import { splitWords } from '../../catalog/searchKey';
 import type { NameField } from '../parsedLabel';
-import { isWithinOneEdit } from '../spelling';
+import { isWithinEditDistance } from '../spelling';
 import { formatName, MANUFACTURER_PREFIXES, RELEASE_MARKERS, SALTS } from './nameWords';
 
 const MIN_INEXACT_LENGTH = 6;
@@ -67,8 +67,10 @@ function findInexactMatch(base: string, catalogIndex: CatalogIndex): RecognizedN
       ? { value: entry.name, match: 'completed', entry }
       : { value: formatName(base), match: 'exact', entry };
   }
-  const entry = findOnly(entries.filter(({ name }) => isWithinOneEdit(foldLookalikes(name), foldLookalikes(base))));
-  return entry && { value: entry.name, match: 'corrected', entry };
+  const isNear = ({ name }: CatalogEntry, maxEditCount: number): boolean =>
+    isWithinEditDistance(foldLookalikes(name), foldLookalikes(base), maxEditCount);
+  const entry = findOnly(entries.filter((candidate) => isNear(candidate, 2)));
+  return entry && isNear(entry, 1) ? { value: entry.name, match: 'corrected', entry } : null;
 }
 
 function findExactMatch(base: string, catalogIndex: CatalogIndex): RecognizedName | null {

@@ -7,6 +7,9 @@ const UNITLESS_STRENGTH = /(?<=[a-z] )\d{1,3}(?:\.\d{1,2})?[-/]\d{1,3}(?:\.\d{1,
 /** A number whose unit is garbled or cut: "20Nc", "75 MC". */
 const DAMAGED_STRENGTH = /(?<=[a-z] )(\d{1,4}(?:\.\d{1,3})?)(?: ?[mn][a-z0-9]{0,2}(?![a-z])|$)/i;
 
+/** Grams after one of these are the size of the package. */
+const PACKAGED_FORM = /\b(?:hfa|inh|cream|crm|oint|gel|powder)/i;
+
 const UNIT_SPELLINGS: Record<string, string> = {
   ml: 'mL',
   meq: 'mEq',
@@ -47,7 +50,10 @@ function createPrintedStrength(match: RegExpExecArray, value: string): PrintedSt
 
 export function findStrength(text: string): PrintedStrength | null {
   const match = STRENGTH.exec(restoreDigits(text)) ?? UNITLESS_STRENGTH.exec(text);
-  return match && createPrintedStrength(match, formatPrintedStrength(match[0]));
+  if (!match) return null;
+  const value = formatPrintedStrength(match[0]);
+  const isPackageSize = value.endsWith(' g') && PACKAGED_FORM.test(text.slice(0, match.index));
+  return isPackageSize ? null : createPrintedStrength(match, value);
 }
 
 /** Returns a number that stands where a strength would, with `value` holding the number alone. */
