@@ -48,7 +48,7 @@ export function AddMedicationScreen({ navigation, route }: RootScreenProps<'AddM
           />
         ))}
       </ListGroup>
-      <Footnote>You check everything before it’s saved.</Footnote>
+      <Footnote text="You check everything before it’s saved." />
     </StackScreen>
   );
 }
