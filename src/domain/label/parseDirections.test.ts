@@ -54,6 +54,7 @@ describe('the number of doses a day', () => {
     ['take 1 capsule 3 times daily with meals and at bedtime', 4],
     ['take 1 capsule in the morning and 1 capsule at night', 2],
     ['take 1 capsule twice a day, 1 in the morning and 1 at night', 2],
+    ['take 1 capsule twice a day, once in the morning and once at night', 2],
     ['take 1 capsule twice a day take 1 capsule twice a day', 2],
   ])('reads "%s" as %s', (text, timesPerDay) => {
     expect(parseDailySchedule(text)).toMatchObject({ kind: 'scheduled', quantity: 1, timesPerDay });
@@ -182,6 +183,7 @@ describe('text that cannot change the schedule', () => {
     '1 tab twice daily. Call your doctor if a rash appears.',
     '1 tab twice daily. Max daily dose: 2 tablets. Refills: 3',
     '1 tab twice daily along with 10 mg tablet for a total of 30 mg',
+    '1 tab twice daily for vitamin D deficiency. Avoid sun.',
     '1 tab ER 12 hr twice daily or as directed',
   ])('is ignored in "%s"', (text) => {
     expect(parseDailySchedule(text)).toEqual({ kind: 'scheduled', quantity: 1, unit: 'tablet', timesPerDay: 2 });
@@ -194,6 +196,7 @@ describe.each([
   ['a one-time dose', ['1 tab once', '1 tab tonight', '1 tab on Monday', '1 tab the night before surgery']],
   ['unstated days', ['1 tab twice a week', '1 tab biweekly', '1 tab daily on workdays', '1 tab daily in winter']],
   ['a condition', ['1 tab daily if ankles swell', '1 tab daily, hold if pulse is low', '1 tab q4h while awake']],
+  ['doses at unstated times', ['1 puff daily and before exercise', '1 cap daily and with each snack']],
   ['a negation', ['do not take 1 tab daily', 'stop taking 1 tab daily', '1 tab daily. Do not take on Sunday']],
   ['a contradiction', ['1 tab daily every week', '1 tab twice daily q6h', '1 teaspoon (10 mL) daily']],
   ['an ambiguous quantity', ['11/2 tabs daily', 'take 2 5 mg daily', '2 tabs daily, morning and evening']],

@@ -57,10 +57,13 @@ function isAccountedFor(phrase: Phrase, context: Context, earlierPhrases: readon
       return !next && Number(phrase.text) >= MIN_DISPENSED_QUANTITY && previous?.kind !== 'preposition';
     case 'unknown':
       return getText(previous) !== 'as' && (context !== 'instruction' || phrase.text.length >= MIN_REMARK_WORD_LENGTH);
+    case 'and':
+      // "Daily and before exercise" adds doses at times that no schedule can state.
+      return !isInSchedule || (next !== undefined && !/^(?:before|after)$/.test(getText(next)));
     case 'or':
       return next !== undefined && !isSchedulePhrase(next) && (context !== 'instruction' || next.kind !== 'verb');
     default: {
-      const isDangling = !next && isInSchedule && /^(?:as|and|for|at|with|in|to|on)$/.test(getText(phrase));
+      const isDangling = !next && isInSchedule && /^(?:as|for|at|with|in|to|on)$/.test(getText(phrase));
       return !isDangling && (isInSchedule || !isSchedulePhrase(phrase));
     }
   }

@@ -20,9 +20,9 @@ export const AUXILIARY_RULES: PhraseRule[] = [
   ),
   createMarkerRule(
     'negation',
-    'no (?:alcohol|driving|grapefruit|dairy|substitutions?)|do not stop (?:taking )?(?:[a-z]+ ){0,2}unless',
+    'no (?:alcohol|etoh|driving|grapefruit|dairy|substitutions?)|do not stop (?:taking )?(?:[a-z]+ ){0,2}unless',
   ),
-  createMarkerRule('neutral', '(?:throughout|of) the day|of day'),
+  createMarkerRule('neutral', '(?:throughout|of) the day|of day|(?:without )?regard(?:less)? (?:to|of) meals'),
   createMarkerRule('neutral', '(?:er|xr|xl|sr|cr|release) (?:, )?(?:12|24) (?:- )?hour'),
   createMarkerRule(
     'neutral',
@@ -36,10 +36,18 @@ export const AUXILIARY_RULES: PhraseRule[] = [
     'neutral',
     'until (?:(?:all|it|is|are|the|they|medication|medicine|bottle|course|tablets|capsules) ){0,3}(?:gone|finished|taken|consumed|completed?|empty|done|used)',
   ),
-  createMarkerRule('advice', 'until'),
+  createMarkerRule('advice', 'until|use sunscreen(?: when)?'),
+  createMarkerRule(
+    'blocker',
+    '(?:each|every|loose) (?:loose )?stool|diaper changes?|with (?:each|every)(?! (?:meal|dose|use))',
+  ),
+  createMarkerRule('preposition', 'for (?:increased|decreased|reduced)'),
   createMarkerRule('neutral', 'do (?:all )?this|(?:around|round) the clock|long (?:- )?term'),
   createMarkerRule('preposition', '(?:same|any) time(?: of (?:the )?day)?(?: , but)?|(?:largest|main) meal of the day'),
-  createMarkerRule('neutral', 'with or without|(?:before|with) or (?:after|with)(?= (?:food|a meal|meals|eating))'),
+  createMarkerRule(
+    'neutral',
+    'with or without|(?:before|with) or (?:after|with)(?= (?:food|a meal|meals|eating))|and after (?:food|eating)',
+  ),
   createMarkerRule(
     'advice',
     '(?:may (?:be )?(?:take|taken|give) )?with (?:food|milk|food or milk|a meal|a snack) (?:if|when)',
@@ -47,7 +55,7 @@ export const AUXILIARY_RULES: PhraseRule[] = [
   createMarkerRule('neutral', '(?:water|use|external|externally|mouth|eyes?) (?:, )?only'),
   createMarkerRule(
     'advice',
-    'may (?:cause|make|impair|discolor)|may (?:be )?(?:take|taken|give) with|may (?:crush|open)',
+    'may (?:cause|make|impair|discolor)|may (?:be )?(?:take|taken|give) with(?:out)?|may (?:crush|open)',
   ),
   createMarkerRule('neutral', 'after (?:each|every) use|other (?:medications?|medicines?|meds|drugs)|first food'),
   createMarkerRule(
@@ -61,7 +69,10 @@ export const AUXILIARY_RULES: PhraseRule[] = [
   createMarkerRule('neutral', `(?:for )?(?:a )?${NUMBER} (?:- )?(?:days?|months?) supply|days? supply ${NUMBER}`),
   createMarkerRule('neutral', `${UNDER_A_DAY} apart|(?:on for )?12 hours on (?:, |and |then |/ )?12 hours off`),
   createMarkerRule('neutral', '(?:and |then )?(?:leave )?off for 12 hours'),
-  createMarkerRule('shortSpan', `(?:for|after|within|over|wait|leave on) (?:up to |at least |about )?${UNDER_A_DAY}`),
+  createMarkerRule(
+    'shortSpan',
+    `(?:for|after|within|over|wait|leave on|(?:may )?wear(?: for)?) (?:the next |up to |at least |about )?${UNDER_A_DAY}`,
+  ),
   createMarkerRule('whileAwake', 'while awake|during the day|during waking hours'),
-  createMarkerRule('negation', '(?:do not|avoid)(?: (?:stop|skip|split))?'),
+  createMarkerRule('negation', 'do not(?: (?:stop|discontinue|skip))?|avoid(?: (?:the |direct )?sun)?'),
 ];

@@ -42,6 +42,10 @@ export const FREQUENCY_RULES: PhraseRule[] = [
   createRule(`${EVERY} (other|second|third) (day|week)|(?:on )?alternate days`, ([ordinal, unitWord]) => [
     { kind: 'dayInterval', dayCount: (ordinal === 'third' ? 3 : 2) * countDays(unitWord) },
   ]),
+  createMarkerRule(
+    'neutral',
+    '(?<=and )once(?= (?:in the|at|before) )|once(?= (?:in the|at|before) [a-z]+ (?:, )?and once )',
+  ),
   createRule('every other(?= (?:morning|evening|night))', () => [{ kind: 'dayInterval', dayCount: 2 }]),
   createRule('(?:on )?the same day (?:each|every|of the|of each) week', () => [{ kind: 'dayInterval', dayCount: 7 }]),
   createRule(`${EVERY} week|weekly|(?:a|per) week`, () => [{ kind: 'dayInterval', dayCount: 7 }]),
@@ -75,7 +79,7 @@ export const COURSE_RULES: PhraseRule[] = [
       { kind: 'preposition', text: 'after' },
     ],
   ),
-  createMarkerRule('neutral', '(?:and )?then (?:stop|discontinue)(?= [.,] | $)'),
+  createMarkerRule('neutral', '(?:and then|and|then) (?:stop|discontinue)(?= [.,] | $)'),
   createMarkerRule('advice', '(?:and )?then (?:rinse|swallow|spit|expectorate|wash|remove|discard|drink(?! \\d))'),
   createRule('(?:and )?then(?: (?:decrease|reduce|increase) to)?|followed by', () => [{ kind: 'then' }]),
 ];

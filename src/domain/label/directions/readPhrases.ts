@@ -2,7 +2,7 @@ import { isWithinEditDistance } from '../spelling';
 import { AUXILIARY_RULES } from './auxiliaryRules';
 import { DOSE_RULES, LIMIT_RULES } from './doseRules';
 import { COURSE_RULES, FREQUENCY_RULES } from './frequencyRules';
-import { parseRange, RANGE, type Phrase } from './phrase';
+import { hasPhrase, parseRange, RANGE, type Phrase } from './phrase';
 import { TIME_RULES } from './timeRules';
 import { isKnownWord, tokenize } from './tokenize';
 import { ADVICE_OPENERS, EVENT_WORDS, PREPOSITIONS, SCHEDULE_WORDS, VERBS } from './vocabulary';
@@ -53,9 +53,10 @@ function resolveBareCount(phrase: Phrase, index: number, phrases: Phrase[]): Phr
   if (phrase.kind !== 'number') return phrase;
   const previousKind = phrases[index - 1]?.kind ?? 'verb';
   const nextKind = phrases[index + 1]?.kind ?? 'sentenceEnd';
+  const opensInstruction = ['verb', 'and', 'comma', 'then'].includes(previousKind);
+  const opensTimeList = previousKind === 'dayInterval' && nextKind === 'time' && hasPhrase(phrases, 'dose');
   const isCount =
-    ['verb', 'and', 'comma', 'then'].includes(previousKind) &&
-    !['unknown', 'number', 'blocker', 'sentenceEnd'].includes(nextKind);
+    (opensInstruction || opensTimeList) && !['unknown', 'number', 'blocker', 'sentenceEnd'].includes(nextKind);
   return isCount ? { kind: 'dose', amount: parseRange(phrase.text), unit: null } : phrase;
 }
 

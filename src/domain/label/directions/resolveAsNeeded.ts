@@ -7,7 +7,7 @@ import { hasFrequency, hasPhrase, isSchedulePhrase, type Phrase } from './phrase
 
 /** Words that say when a dose is needed. In as-needed directions they add no scheduled dose. */
 const CONDITION_WORDS = createWordSet(
-  'if when onset sign first may can only up once no not during stool movement diaper every or period above greater than',
+  'if when onset sign first may can only up once no not during movement every or period above greater than',
 );
 const EXTRA_DOSE_WORDS = createWordSet('may can repeat');
 const REGIMEN_CHANGE_WORDS = createWordSet('increase decrease taper sliding except plus instead');

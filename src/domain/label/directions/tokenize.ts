@@ -37,7 +37,10 @@ const REWRITES: [RegExp, string][] = [
   [/\bq\.(?=[a-z\d])/g, 'q'],
   [/\bw\/o\b/g, 'without'],
   [/\b(tabs?|caps?|tsp|oz|hrs?|mins?|max|approx)\.(?= [a-z\d])/g, '$1'],
-  [/\b[a-pr-w]\d\d(?:\.\d{1,3})?\b|\b(?:[bdk]-?\d{1,2}|a1c|covid-?19|omega-?3|h2o|code [a-f])\b/g, 'name'],
+  [
+    /\b[a-pr-w]\d\d(?:\.\d{1,3})?\b|\b(?:[bdk]-?\d{1,2}|a1c|covid-?19|omega-?3|h2o|code [a-f]|vit(?:amin)? [a-ek](?:[ -]?(?:12|[236])(?! ?(?:time|x|tab|cap|drop)))?)\b/g,
+    'name',
+  ],
   [/\b([1-9]\d{0,2}),(\d{3})\b/g, '$1$2'],
   [/(\d),(\d{1,2}\b)/g, '$1.$2'],
   // A period that follows a word ends a sentence and is not the point of ".5".

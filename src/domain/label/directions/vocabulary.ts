@@ -92,12 +92,12 @@ export const SCHEDULE_WORDS = createWordSet(`
   stop off pause omit increase increasing increased decrease decreasing reduce reducing taper tapering tapered titrate
   titrating wean adjust double repeat repeated repeating again sliding scale carb carbs ratio protocol calendar cycle
   cycles if unless when whenever while during only no not instead depending based according first second third last next
-  final initial initially loading maintenance followed following subsequent until once single stat time times hour
+  final initial initially loading followed following subsequent until once single stat time times hour
   hours hourly minutes day days daytime week weeks weekend weekends weekday weekdays month months year years yearly
   annually quarterly biweekly bimonthly semiweekly biw tiw nights half quarter divided split few several couple
   needed desired tolerated occasionally sometimes onset sign snacks even odd per up more less above below greater than
   menses menstruation period start starting begin beginning resume restart midnight may can
-  am pm x hundred thousand plus but sun dialysis ii iii feeding feedings diaper stool movement
+  am pm x hundred thousand plus but sun dialysis ii iii feeding feedings movement
   tomorrow tonight spring summer autumn winter season january february march april june july august september october
   november december discontinue discontinued cancel cancelled change switch`);
 
@@ -124,7 +124,8 @@ export const NEUTRAL_WORDS = createWordSet(`
   alcohol crush cut break open blood pressure bp sugar cholesterol diabetes heart thyroid pain anxiety depression mood
   sleep insomnia nausea vomiting cough allergy allergies infection swelling edema fever itching rash acne reflux gerd
   constipation diarrhea hypertension htn seizures asthma wheezing breath spasm spasms headache migraine supplement
-  vitamin prevention adhd shower eating swallowing acid skin liver lung lungs scalp scales scaly bad continuously aerosol soln susp concentrate spoonful
+  vitamin prevention adhd shower eating swallowing acid skin liver lung lungs scalp scales scaly bad nightmares rest continuously
+  aerosol soln susp concentrate spoonful
   weight tight sight height might fight there they them yours heals sever severe moderate mild
   weak tones dry new home school gone course bottle brand ok thank thanks s es instr name gas gum lip leg hip old hot eat
   otc uti ibs chf dvt gi flu oil jaw toe fat tea iron hair chest back neck gout wound pump`);
