@@ -6,7 +6,7 @@ import { createPersonDetailsSchema, type PersonDetails } from './personSchema';
 export type PersonFormValues = Omit<PersonDetails, 'birthYear'> & { birthYear: string };
 
 /** Returns the first of the colors that the fewest `people` have. */
-export function suggestPersonColor(people: readonly Pick<Person, 'color'>[]): string {
+function suggestPersonColor(people: readonly Pick<Person, 'color'>[]): string {
   const countUses = (color: string): number => people.filter((person) => person.color === color).length;
   return PERSON_COLORS.map(({ value }): string => value).reduce((best, color) =>
     countUses(color) < countUses(best) ? color : best,

@@ -30,6 +30,7 @@ export function ResumeModePicker({
   describeOutcome,
   isRequiredShown,
 }: ResumeModePickerProps): ReactElement {
+  const options = OPTIONS.map((option) => ({ ...option, outcome: describeOutcome(option.mode) }));
   return (
     <View role="radiogroup" aria-label={QUESTION} style={styles.group}>
       <View style={styles.question}>
@@ -37,14 +38,15 @@ export function ResumeModePicker({
         <FieldError message={isRequiredShown && value === null ? 'Choose one of the two.' : undefined} />
       </View>
       <ListGroup>
-        {OPTIONS.map(({ mode, title }) => (
+        {options.map(({ mode, title, outcome }) => (
           <ListRow
             key={mode}
             role="radio"
             aria-checked={mode === value}
             title={title}
             titleWeight="bold"
-            subtitle={describeOutcome(mode)}
+            subtitle={outcome}
+            accessibilityLabel={`${title}. ${outcome}`}
             trailing={
               <Icon
                 icon={mode === value ? CircleCheck : Circle}

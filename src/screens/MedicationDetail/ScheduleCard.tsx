@@ -5,24 +5,42 @@ import { ListGroup } from '../../components/Card';
 import { DoseStatusBadge } from '../../components/DoseStatusBadge';
 import { ListRow } from '../../components/ListRow';
 import { useDateFormatter } from '../../components/useDateFormatter';
-import { getDoseState } from '../../domain/dose/doseState';
+import type { Dose } from '../../domain/dose/dose';
+import { DOSE_STATE_LABELS, getDoseState } from '../../domain/dose/doseState';
 import { listDosesToLog } from '../../domain/overview/describePerson';
 import type { MedicationDetail } from '../../domain/overview/medicationDetail';
 import { describePosition } from '../../domain/overview/medicationMarks';
 import { findNextDose, formatDose } from '../../domain/overview/nextDose';
 import { listTaperTimeline } from '../../domain/overview/taperTimeline';
 import { describeSchedule } from '../../domain/schedule/describeSchedule';
+import type { CalendarDate } from '../../domain/time/calendarDate';
 import { MINUTE_MS, toLocalDateTime } from '../../domain/time/instant';
 import { useNow } from '../../queries/useNow';
 import { useSettings } from '../../queries/useSettings';
 import { ActionRow } from '../forms/ActionRow';
 import { TaperTimeline } from './TaperTimeline';
 
+function DoseToLogRow({ dose, today }: { dose: Dose; today: CalendarDate }): ReactElement {
+  const navigation = useNavigation();
+  const { id, medicationId, date, unit } = dose;
+  const title = formatDose(dose, unit, today, useDateFormatter());
+  const state = getDoseState(dose, useNow(), useSettings().lateThresholdMinutes);
+  return (
+    <ListRow
+      label="To log"
+      title={title}
+      value={<DoseStatusBadge state={state} />}
+      hasChevron={false}
+      accessibilityLabel={`To log: ${title}, ${DOSE_STATE_LABELS[state]}`}
+      onPress={() => navigation.navigate('DoseDetail', { dose: { id, medicationId, date } })}
+    />
+  );
+}
+
 export function ScheduleCard({ detail }: { detail: MedicationDetail }): ReactElement {
   const navigation = useNavigation();
   const formatter = useDateFormatter();
   const now = useNow();
-  const { lateThresholdMinutes } = useSettings();
   const { medication, status, state, doses, today } = detail;
   const taperSteps = listTaperTimeline(detail, formatter);
   const nextDose = findNextDose(state, toLocalDateTime(now + MINUTE_MS));
@@ -35,16 +53,7 @@ export function ScheduleCard({ detail }: { detail: MedicationDetail }): ReactEle
       />
       {taperSteps.length > 0 && <TaperTimeline steps={taperSteps} />}
       {listDosesToLog(doses, now).map((dose) => (
-        <ListRow
-          key={dose.id}
-          label="To log"
-          title={formatDose(dose, dose.unit, today, formatter)}
-          value={<DoseStatusBadge state={getDoseState(dose, now, lateThresholdMinutes)} />}
-          hasChevron={false}
-          onPress={() =>
-            navigation.navigate('DoseDetail', { dose: { id: dose.id, medicationId: medication.id, date: dose.date } })
-          }
-        />
+        <DoseToLogRow key={dose.id} dose={dose} today={today} />
       ))}
       {nextDose && (
         <ListRow label="Next dose" title={formatDose(nextDose, medication.schedule.unit, today, formatter)} />
