@@ -11,7 +11,7 @@ export const directionsFieldsSchema = z.object({
   durationDays: z.number().nullable(),
 });
 
-export type DirectionsFields = z.infer<typeof directionsFieldsSchema>;
+type DirectionsFields = z.infer<typeof directionsFieldsSchema>;
 
 const EMPTY_FIELDS = { doseQuantity: null, doseUnit: null, timesPerDay: null, intervalDays: null, durationDays: null };
 const DAYS_PER_MONTH = 30;

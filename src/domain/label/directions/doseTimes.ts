@@ -15,7 +15,7 @@ const NAMED_TIME_PERIODS: Record<NamedTime, Period> = {
   bedtime: 'evening',
 };
 
-export function getDoseTimePeriod(time: DoseTime): Period {
+function getDoseTimePeriod(time: DoseTime): Period {
   return isClockTime(time) ? getPeriod(time) : NAMED_TIME_PERIODS[time];
 }
 
@@ -29,7 +29,7 @@ export function isRefinedBy(first: DoseTime, second: DoseTime): boolean {
   return getDoseTimePeriod(first) === getDoseTimePeriod(second) && getPrecision(first) < getPrecision(second);
 }
 
-export interface DoseTimeList {
+interface DoseTimeList {
   times: DoseTime[];
   /** False when the wording leaves open whether two of `times` name the same dose. */
   isCertain: boolean;

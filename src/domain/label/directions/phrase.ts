@@ -14,7 +14,7 @@ export interface Dose {
 }
 
 /** A phrase that contributes to the schedule. */
-export type SchedulePhrase =
+type SchedulePhrase =
   | Dose
   | { kind: 'timesPerDay'; count: Range }
   | { kind: 'timesPerWeek'; count: number }
@@ -65,7 +65,7 @@ type MarkerKind =
 
 export type Phrase = SchedulePhrase | DailyLimit | { kind: MarkerKind; text: string };
 
-export type PhraseOf<Kind extends Phrase['kind']> = Extract<Phrase, { kind: Kind }>;
+type PhraseOf<Kind extends Phrase['kind']> = Extract<Phrase, { kind: Kind }>;
 
 /** `pattern` matches whole tokens, each followed by one space. */
 export interface PhraseRule {
