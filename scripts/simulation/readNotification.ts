@@ -22,7 +22,12 @@ export function readNotification(notification: NotificationContent): Reading {
   if (personName === undefined) return { kind: 'other' };
   const [doseText = '', dueTime = ''] = body.replaceAll('\u00A0', ' ').split('\nDue at ');
   const laterKind = isFollowUp(notification) ? 'followUp' : 'snooze';
-  return { kind: dueTime === '' ? 'dose' : laterKind, personName, dueTime, lines: doseText.split('\n') };
+  return {
+    kind: dueTime === '' ? 'dose' : laterKind,
+    personName,
+    dueTime,
+    lines: doseText.split('\n').filter((line) => line.startsWith('Drug')),
+  };
 }
 
 export function formatDueTime(instant: number): string {

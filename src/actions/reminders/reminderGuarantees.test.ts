@@ -110,6 +110,19 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
     expect(deliveries.filter(({ title }) => title === 'Time for Lisinopril — Mom')).toHaveLength(365);
   });
 
+  it('says in each of two notifications for one person and time that more may be due', async () => {
+    const { services, personId } = await setUp();
+    await addMedication(services, personId);
+    await addMedication(services, personId, { name: 'Furosemide', schedule: everyDays(2) });
+
+    const deliveries = await syncAndCollect(services, '2027-01-14T08:00');
+
+    expect(deliveries.map(({ body }) => body).sort()).toEqual([
+      'More may be due. The app has the full list.\nFurosemide 10 mg · 1 tablet',
+      'More may be due. The app has the full list.\nLisinopril 10 mg · 1 tablet',
+    ]);
+  });
+
   it('asks the user to open the app at the first dose that has no reminder', async () => {
     const { services, personId } = await setUp();
     await addMedication(services, personId, { schedule: everyDays(2) });
@@ -201,6 +214,24 @@ describe('over the iOS request limit', () => {
       title: "Check Mom's 8:00 AM doses",
       hasDoseActions: false,
     });
+  });
+
+  it('never presents part of a person’s doses at one time as all of them', async () => {
+    const { services } = await createReminderServices();
+    await addHousehold(services, REFERENCE_HOUSEHOLD);
+    const doses = await getDoses(services, '2027-01-14', '2027-02-18');
+
+    const deliveries = await syncAndCollect(services, '2027-02-18T23:00');
+
+    const completeLists = deliveries.filter(
+      ({ title, body }) => title.startsWith('Time for') && !body.startsWith('More may be due'),
+    );
+    const countDoses = ({ at, payload }) =>
+      doses.filter(
+        ({ date, time, personId }) => at === `${date}T${time}` && payload.includes(`"personId":"${personId}"`),
+      ).length;
+    expect(completeLists.length).toBeGreaterThan(100);
+    expect(completeLists.map(({ body }) => body.split('\n').length)).toEqual(completeLists.map(countDoses));
   });
 
   it('names the soonest doses', async () => {

@@ -32,6 +32,7 @@ export function createDoseRequests(reminders: readonly DoseReminder[], context: 
       [...first.doses, ...others.flatMap(({ doses }) => doses)],
       first.frequency === 'once' ? 'oneShot' : 'repeat',
       context,
+      first.isPartial,
     ),
   }));
 }

@@ -1,7 +1,7 @@
 import type { Dose } from '../dose/dose';
 import type { ClockTime } from '../time/clockTime';
 import { HOUR_MS, type Instant } from '../time/instant';
-import { createWeekdayMask, type WeekdayMask } from '../time/weekdays';
+import { createWeekdayMask, hasWeekday, type WeekdayMask } from '../time/weekdays';
 import { groupBy, sumBy, type NonEmptyArray } from './collections';
 import type { Frequency, UpcomingDose } from './repeats';
 
@@ -12,6 +12,8 @@ export interface DoseReminder {
   frequency: Frequency;
   weekday: number;
   doses: NonEmptyArray<Dose>;
+  /** Whether the person can have further doses at a firing, which another request covers. */
+  isPartial: boolean;
 }
 
 /** Requests of one frequency for one person and one time. */
@@ -28,22 +30,32 @@ export interface ReminderGroup {
 }
 
 /** Returns a request for each date of `upcoming`, which is in chronological order. */
-function listFirings(frequency: Frequency, upcoming: readonly UpcomingDose[]): DoseReminder[] {
+function listFirings(frequency: Frequency, upcoming: readonly UpcomingDose[], otherMask: WeekdayMask): DoseReminder[] {
   const firings: DoseReminder[] = [];
   let lastFiring: DoseReminder | undefined;
   for (const { dose, weekday } of upcoming) {
     if (lastFiring?.doses[0].date === dose.date) {
       lastFiring.doses.push(dose);
     } else {
-      lastFiring = { frequency, weekday, doses: [dose] };
+      lastFiring = { frequency, weekday, doses: [dose], isPartial: hasWeekday(otherMask, weekday) };
       firings.push(lastFiring);
     }
   }
   return firings;
 }
 
-function createGroup(frequency: Frequency, upcoming: UpcomingDose[], now: Instant): ReminderGroup[] {
-  const firings = listFirings(frequency === 'once' ? 'once' : 'weekly', upcoming);
+function getMask(upcoming: readonly UpcomingDose[]): WeekdayMask {
+  return upcoming.reduce((mask, { weekday }) => mask | (1 << weekday), 0);
+}
+
+/** `otherMask` holds the weekdays on which the person has doses at this time outside `upcoming`. */
+function createGroup(
+  frequency: Frequency,
+  upcoming: UpcomingDose[],
+  otherMask: WeekdayMask,
+  now: Instant,
+): ReminderGroup[] {
+  const firings = listFirings(frequency === 'once' ? 'once' : 'weekly', upcoming, otherMask);
   const [firstFiring] = firings;
   if (firstFiring === undefined) return [];
   const [{ personId, time, scheduledAt }] = firstFiring.doses;
@@ -54,7 +66,7 @@ function createGroup(frequency: Frequency, upcoming: UpcomingDose[], now: Instan
       personId,
       time,
       firstDoseAt: scheduledAt,
-      reminders: frequency === 'daily' ? [{ ...firstFiring, frequency }] : firings,
+      reminders: frequency === 'daily' ? [{ ...firstFiring, frequency, isPartial: otherMask !== 0 }] : firings,
       remindersByWeekday,
       weekdayMask: createWeekdayMask([...remindersByWeekday.keys()]),
       firingCountInWeek: 7 + sumBy(firingsInWeek, ({ doses }) => doses.length - 1),
@@ -84,10 +96,14 @@ export function groupReminders(upcomingDoses: readonly UpcomingDose[], now: Inst
     const dailyRepeats = upcoming.filter(({ frequency }) => frequency === 'daily');
     const weeklyRepeats = upcoming.filter(({ frequency }) => frequency === 'weekly');
     const allRepeats = upcoming.filter(({ frequency }) => frequency !== 'once');
-    const split = [...createGroup('daily', dailyRepeats, now), ...createGroup('weekly', weeklyRepeats, now)];
-    const merged = split.length > 1 ? createGroup('weekly', allRepeats, now) : split;
+    const oneShotMask = getMask(oneShots);
+    const split = [
+      ...createGroup('daily', dailyRepeats, oneShotMask | getMask(weeklyRepeats), now),
+      ...createGroup('weekly', weeklyRepeats, oneShotMask | getMask(dailyRepeats), now),
+    ];
+    const merged = split.length > 1 ? createGroup('weekly', allRepeats, oneShotMask, now) : split;
     const isSplitCheaper = countReminders(split) < countReminders(merged);
-    const once = createGroup('once', oneShots, now);
+    const once = createGroup('once', oneShots, getMask(allRepeats), now);
     groupings.merged.push(...merged, ...once);
     groupings.compact.push(...(isSplitCheaper ? split : merged), ...once);
   }

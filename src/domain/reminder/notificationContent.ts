@@ -14,6 +14,8 @@ export interface TextContext {
   personNames: ReadonlyMap<string, string> | null;
 }
 
+const PARTIAL_WARNING = 'More may be due. The app has the full list.';
+
 type DoseNotificationKind = 'repeat' | 'oneShot' | 'snooze' | 'followUp';
 
 export function createContent(
@@ -30,11 +32,12 @@ export function formatDoseLine(dose: Dose): string {
   return `${formatMedicationTitle(dose)} · ${formatQuantity(dose.quantity, dose.unit)}`;
 }
 
-/** `doses` share one person and one time. */
+/** `doses` share one person and one time. With `isPartial`, the text says that they may not be all. */
 export function createDoseContent(
   doses: NonEmptyArray<Dose>,
   kind: DoseNotificationKind,
   { formatter, personNames }: TextContext,
+  isPartial = false,
 ): NotificationContent {
   const [{ personId, date, time, name }] = doses;
   const personName = personNames?.get(personId);
@@ -53,7 +56,8 @@ export function createDoseContent(
     const body = `Due at ${formatter.formatTime(time)}. Open the app for details.`;
     return createContent(`${prefix} ${countText}`, body, payload);
   }
-  const lines = doses.map(formatDoseLine);
+  // The warning comes first, because a collapsed notification cuts off its last lines.
+  const lines = [...(isPartial ? [PARTIAL_WARNING] : []), ...doses.map(formatDoseLine)];
   if (kind === 'snooze' || kind === 'followUp') lines.push(`Due at ${formatter.formatTime(time)}`);
   return createContent(`${prefix} ${doses.length === 1 ? name : countText} — ${personName}`, lines.join('\n'), payload);
 }
@@ -69,7 +73,7 @@ export function createCheckContent(time: ClockTime, personIds: string[], context
   const names = personIds.flatMap((personId) => context.personNames?.get(personId) ?? []);
   const payload: Payload = { kind: 'check', time, personIds, hasNames: names.length > 0 };
   const title = formatCheckTitle(context.formatter.formatTime(time), names);
-  return createContent(title, 'Open the app to see everything that is due.', payload);
+  return createContent(title, 'Other reminders may not list everything. Open the app to see what is due.', payload);
 }
 
 export function createSupplyContent(shortages: NonEmptyArray<Shortage>, context: TextContext): NotificationContent {

@@ -59,8 +59,8 @@ export function ReminderCheckScreen(): ReactElement {
     <StackScreen title="Reminder check" onBack={() => navigation.goBack()}>
       {hasSynced ? <ReminderSummary status={status} /> : <LoadingState />}
       {error !== null && <SyncFailureBanner />}
-      {hasSynced && <TestReminderButton />}
       {permissions !== null && <Permissions permissions={permissions} />}
+      {hasSynced && <TestReminderButton />}
       {/* After a failure, the plan is not what the phone holds. */}
       {plan !== null && error === null && (
         <>

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Globe from 'lucide-react-native/icons/globe';
-import { useSyncExternalStore, type ReactElement } from 'react';
+import { useSyncExternalStore, type ComponentProps, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { listPermissionProblems } from '../../actions/reminders/permissionActions';
 import { Banner } from '../../components/Banner';
 import { describeTimeZone } from '../../domain/reminder/describeTimeZone';
@@ -9,9 +10,19 @@ import { formatCount } from '../../domain/text/phrases';
 import { useReminderStatus } from '../../queries/useReminderStatus';
 import { useSettings } from '../../queries/useSettings';
 import { useServices } from '../../services/ServicesContext';
+import { SPACING } from '../../theme/layout';
 import { PERMISSION_TEXTS } from './permissionTexts';
 import { SyncFailureBanner } from './SyncFailureBanner';
 import { useReminderActions } from './useReminderActions';
+
+/** The margin belongs to each banner, so that Today has no gap when there is none. */
+function SpacedBanner(props: ComponentProps<typeof Banner>): ReactElement {
+  return (
+    <View style={styles.banner}>
+      <Banner {...props} />
+    </View>
+  );
+}
 
 function TimeZoneBanner(): ReactElement | null {
   const { clock } = useServices();
@@ -20,7 +31,7 @@ function TimeZoneBanner(): ReactElement | null {
   const timeZone = useSyncExternalStore(clock.subscribe, clock.getTimeZone);
   if (acknowledgedTimeZone === null || acknowledgedTimeZone === timeZone) return null;
   return (
-    <Banner
+    <SpacedBanner
       icon={Globe}
       title={`Now on ${describeTimeZone(timeZone)} time`}
       text="Your time zone changed. Doses and reminders follow the local clock, and history stays as it was."
@@ -43,7 +54,7 @@ function DeliveryBanners(): ReactElement {
   return (
     <>
       {isProblemShown && (
-        <Banner
+        <SpacedBanner
           kind="warning"
           icon={problem === 'inexactAlarms' ? undefined : BellOff}
           title={PERMISSION_TEXTS[problem].title}
@@ -51,9 +62,13 @@ function DeliveryBanners(): ReactElement {
           action={{ label: PERMISSION_TEXTS[problem].actionLabel, onPress: () => void fixProblem(problem) }}
         />
       )}
-      {isFailureShown && <SyncFailureBanner />}
+      {isFailureShown && (
+        <View style={styles.banner}>
+          <SyncFailureBanner />
+        </View>
+      )}
       {uncoveredCount > 0 && (
-        <Banner
+        <SpacedBanner
           kind="warning"
           title={`${formatCount(uncoveredCount, 'dose has', 'doses have')} no reminder yet`}
           text="This phone can’t hold a reminder for every dose time. The earliest are set, and more follow each time you open the app."
@@ -73,3 +88,5 @@ export function ReminderBanners(): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({ banner: { marginTop: SPACING.sm } });

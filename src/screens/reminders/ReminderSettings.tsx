@@ -7,15 +7,17 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { SelectField } from '../../components/SelectField';
 import { SwitchRow } from '../../components/SwitchRow';
 import { FOLLOW_UP_MINUTE_OPTIONS, SNOOZE_MINUTE_OPTIONS } from '../../domain/settings/settings';
+import { formatCount } from '../../domain/text/phrases';
 import { useReminderStatus } from '../../queries/useReminderStatus';
 import { useSettings } from '../../queries/useSettings';
 import { PermissionRow } from './PermissionRow';
 import { useReminderActions } from './useReminderActions';
 
-const SNOOZE_OPTIONS = SNOOZE_MINUTE_OPTIONS.map((value) => ({ value, label: `${value} minutes` }));
+const SNOOZE_OPTIONS = SNOOZE_MINUTE_OPTIONS.map((value) => ({ value, label: formatCount(value, 'minute') }));
 const FOLLOW_UP_OPTIONS = FOLLOW_UP_MINUTE_OPTIONS.map((value) => ({
   value,
-  label: value === 0 ? 'Off' : `After ${value} minutes`,
+  label: value === 0 ? 'Off' : `After ${formatCount(value, 'minute')}`,
+  description: value === 0 ? undefined : 'If the dose is still not logged',
 }));
 
 export function ReminderSettings(): ReactElement {
@@ -42,14 +44,14 @@ export function ReminderSettings(): ReactElement {
         />
         <SelectField
           layout="inline"
-          label="Follow-up if not logged"
+          label="Follow-up"
           options={FOLLOW_UP_OPTIONS}
           value={settings.followUpMinutes}
           onChange={(followUpMinutes) => saveSettings({ followUpMinutes })}
         />
         <SwitchRow
           title="Hide names in notifications"
-          subtitle="You then open the app to see and log a dose"
+          subtitle="Doses are then shown only in the app"
           value={settings.areNamesHidden}
           onChange={(areNamesHidden) => saveSettings({ areNamesHidden })}
         />

@@ -9,7 +9,7 @@ export function SyncFailureBanner(): ReactElement {
     <Banner
       kind="error"
       title="Some reminders couldn’t be set"
-      text="Check Today for doses until this is fixed. Restarting the phone can help."
+      text="Check the app for doses until this is fixed. Restarting the phone can help."
       action={{ label: 'Try again', onPress: () => void syncReminders(services) }}
     />
   );

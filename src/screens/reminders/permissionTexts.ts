@@ -17,7 +17,7 @@ export const PERMISSION_TEXTS: Record<PermissionProblem, PermissionText> = {
   },
   denied: {
     title: 'Notifications are off',
-    text: 'You won’t get reminders, but you can still log doses here.',
+    text: 'You won’t get reminders. Logging doses still works.',
     actionLabel: 'Open settings',
     status: 'Off',
   },

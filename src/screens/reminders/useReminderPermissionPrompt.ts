@@ -14,7 +14,8 @@ export function useReminderPermissionPrompt(): () => Promise<void> {
     if ((await services.notifications.getPermissions()).notifications !== 'undetermined') return;
     const isConfirmed = await dialog.confirm({
       title: 'Get a reminder for each dose?',
-      message: 'Your phone will ask to allow notifications. They are made on this phone, and nothing is sent anywhere.',
+      message:
+        'Your phone will ask to allow notifications. Reminders are made on this phone, and nothing is sent anywhere.',
       confirmLabel: PERMISSION_TEXTS.notAsked.actionLabel,
       cancelLabel: 'Not now',
     });
