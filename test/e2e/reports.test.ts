@@ -45,7 +45,7 @@ test('acceptance check 11: the PDF lists the 5 doses and the disclaimer, and the
     'Tue Jan 12, 2027 8:00 PM Simvastatin 20 mg 1 tablet Taken 8:02 PM',
     'Wed Jan 13, 2027 8:00 PM Simvastatin 20 mg 1 tablet Taken 8:09 PM',
   ]);
-  expect(pages[0]).toContain('This report is not medical advice.');
+  expect(pages[0]).toContain('Not medical advice.');
 });
 
 test('case 12: days before an edit keep their strength and quantity in the PDF', async ({ context }) => {
@@ -120,7 +120,7 @@ for (const regionCode of ['US', 'GB']) {
   test(`page one holds ten current medications and the disclaimer in region ${regionCode}`, async ({ context }) => {
     const [firstPage] = await printSampleReport(context, { locale: { regionCode } });
 
-    expect(firstPage).toMatch(/Mom 1951.*Penicillin.*10 medications.*Carbidopa.*Warfarin 5 mg.*not medical advice/s);
+    expect(firstPage).toMatch(/Mom.*1951.*Penicillin.*Not medical advice.*10 medications.*Carbidopa.*Warfarin 5 mg/s);
     expect(firstPage).not.toContain('Atorvastatin');
   });
 }

@@ -1,20 +1,8 @@
 import type { Page } from '@playwright/test';
-import type { FailureKind } from '../../../dev/settings';
+import { click, enableFailure, showText } from '../pageActions';
 import type { ScreenState } from '../screenState';
 
 const REFERENCE = { sample: 'reference' };
-
-function click(page: Page, role: 'button' | 'radio' | 'switch' | 'tab', name: string | RegExp): Promise<void> {
-  return page.getByRole(role, { name, exact: true }).click();
-}
-
-async function showText(page: Page, text: string | RegExp): Promise<void> {
-  await page.getByText(text).filter({ visible: true }).first().scrollIntoViewIfNeeded();
-}
-
-async function enableFailure(page: Page, kind: FailureKind): Promise<void> {
-  await page.evaluate((failureKind) => window.preview?.setFailure(failureKind, true), kind);
-}
 
 async function chooseFirstDay(page: Page, date: string): Promise<void> {
   await click(page, 'radio', 'Custom');
@@ -35,7 +23,7 @@ function defineState(name: string, prepare: ScreenState['prepare'], parameters =
     parameters,
     async prepare(page) {
       await click(page, 'tab', 'Reports');
-      await page.getByRole('button', { name: 'Export CSV' }).waitFor();
+      await page.getByRole('switch', { name: 'Dose history' }).waitFor();
       await prepare(page);
     },
   };
@@ -63,6 +51,7 @@ export const REPORT_STATES: ScreenState[] = [
     await click(page, 'radio', 'Sam');
     await showText(page, /\d\sas needed/);
   }),
+  defineState('reports-long-names', (page) => showText(page, 'Reports'), { sample: 'edgeCases' }),
   defineState('reports-nothing-included', async (page) => {
     for (const name of ['Current medications', 'Past medications', 'Dose history']) await click(page, 'switch', name);
     await showText(page, 'Export CSV');

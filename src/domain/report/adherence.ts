@@ -1,5 +1,5 @@
 import type { Dose } from '../dose/dose';
-import { formatCount, NO_BREAK_SPACE } from '../text/phrases';
+import { NO_BREAK_SPACE } from '../text/phrases';
 import type { Instant } from '../time/instant';
 
 export const SCHEDULED_OUTCOMES = ['taken', 'late', 'missed', 'skipped', 'notLogged'] as const;
@@ -70,7 +70,7 @@ export function getAdherence({ taken, late, missed, notLogged }: OutcomeCounts):
 
 /** Returns "169 of 180 doses taken". */
 export function describeAdherence({ takenCount, dueCount }: Adherence): string {
-  return `${takenCount} of ${formatCount(dueCount, 'dose')} taken`;
+  return `${takenCount} of ${dueCount} ${dueCount === 1 ? 'dose' : 'doses'} taken`;
 }
 
 /** Returns the outcomes that occurred, in display order. */

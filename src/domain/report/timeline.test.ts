@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { addDays, getTrailingRange } from '../time/calendarDate';
 import { createDateFormatter } from '../time/dateFormatter';
 import { countOutcomes } from './adherence';
-import { createTimeline, describeTimeline, getDominantOutcome } from './timeline';
+import { createTimeline, describeTimeline, listDayOutcomes } from './timeline';
 
 const TODAY = '2027-01-14';
 const formatter = createDateFormatter({ regionCode: 'US', uses24HourClock: false, firstWeekday: 0 });
@@ -32,8 +32,18 @@ describe('createTimeline', () => {
   });
 });
 
-it('does not let a taken dose stand for a day that also has an unlogged one', () => {
-  expect(getDominantOutcome(countOutcomes([buildDose(0, 'taken'), buildDose(0, 'notLogged')]))).toBe('notLogged');
+it.each([
+  [['taken', 'late'], ['late']],
+  [
+    ['taken', 'notLogged'],
+    ['taken', 'notLogged'],
+  ],
+  [
+    ['asNeeded', 'skipped', 'missed', 'taken'],
+    ['taken', 'missed'],
+  ],
+])('represents a day of %j by %j', (outcomes, expectedOutcomes) => {
+  expect(listDayOutcomes(countOutcomes(outcomes.map((outcome) => buildDose(0, outcome))))).toEqual(expectedOutcomes);
 });
 
 describe('describeTimeline', () => {

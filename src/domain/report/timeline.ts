@@ -33,7 +33,7 @@ const MAX_BUCKET_COUNT = 92;
 const BUCKET_DAY_COUNTS = [1, 7, 30];
 const LONGEST_BUCKET_DAY_COUNT = 90;
 const MAX_DESCRIBED_BUCKET_COUNT = 31;
-const OUTCOMES_BY_PRIORITY: Outcome[] = ['missed', 'notLogged', 'skipped', 'late', 'taken', 'asNeeded'];
+const OUTCOME_GROUPS: Outcome[][] = [['late', 'taken'], ['missed', 'notLogged', 'skipped'], ['asNeeded']];
 
 /** Counts outcomes by day, or by week, month or quarter when `range` has more days than a phone can chart. */
 export function createTimeline(doses: readonly ReportedDose[], range: DateRange): Timeline {
@@ -51,14 +51,14 @@ export function createTimeline(doses: readonly ReportedDose[], range: DateRange)
   return { bucketDayCount, buckets };
 }
 
-/** Returns the outcome that stands for a day with several doses, or null for a day with none. */
-export function getDominantOutcome(counts: OutcomeCounts): Outcome | null {
-  return OUTCOMES_BY_PRIORITY.find((outcome) => counts[outcome] > 0) ?? null;
+/** Returns at most two outcomes that stand for a day: the first that occurred in each of `OUTCOME_GROUPS`. */
+export function listDayOutcomes(counts: OutcomeCounts): Outcome[] {
+  return OUTCOME_GROUPS.flatMap((group) => group.find((outcome) => counts[outcome] > 0) ?? []).slice(0, 2);
 }
 
 /** The text equivalent of a chart or calendar: the latest buckets that have more than on-time doses. */
 export function describeTimeline({ bucketDayCount, buckets }: Timeline, { formatDate }: DateFormatter): string {
-  if (buckets.every(({ counts }) => getDominantOutcome(counts) === null)) return 'No doses.';
+  if (buckets.every(({ counts }) => listCountedOutcomes(counts).length === 0)) return 'No doses.';
   const notableBuckets = buckets.filter(({ counts }) => listCountedOutcomes(counts).some((name) => name !== 'taken'));
   if (notableBuckets.length === 0) return 'Every dose was taken on time.';
 

@@ -70,14 +70,14 @@ export function DayChart({ timeline }: { timeline: Timeline }): ReactElement {
 
 const useStyles = createStyles(({ colors }) => ({
   chart: { gap: 6, marginTop: SPACING.xs },
-  columns: { flexDirection: 'row', gap: SPACING.xs, minHeight: CHART_HEIGHT },
+  columns: { flexDirection: 'row', gap: 3, minHeight: CHART_HEIGHT },
   narrowColumns: { gap: 1 },
   column: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: 6 },
   bar: { width: '100%', maxWidth: 24, height: CHART_HEIGHT, overflow: 'hidden', borderRadius: 6 },
   emptyBar: { height: 4, backgroundColor: colors.track },
   segment: { flexBasis: 0, minHeight: 3 },
   // The opacities separate the outcomes by lightness as well as by hue.
-  taken: { backgroundColor: colors.primary, opacity: 0.42 },
+  taken: { backgroundColor: colors.primary, opacity: 0.5 },
   late: { backgroundColor: colors.late, opacity: 0.7 },
   missed: { backgroundColor: colors.missed },
   notLogged: { backgroundColor: colors.border },

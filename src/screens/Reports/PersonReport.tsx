@@ -66,7 +66,11 @@ export function PersonReport({ personId, personFilter }: PersonReportProps): Rea
     if (report === undefined) return <LoadingState label="Loading the summary" />;
     return (
       <>
-        <View aria-busy={isPlaceholderData} style={isPlaceholderData && styles.outdated}>
+        <View
+          aria-busy={isPlaceholderData}
+          aria-disabled={isPlaceholderData}
+          style={isPlaceholderData && styles.outdated}
+        >
           <SummaryCard report={report} />
         </View>
         <SectionSwitches value={sections} onChange={setSections} />

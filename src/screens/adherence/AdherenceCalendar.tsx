@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { LoadingState } from '../../components/LoadingState';
@@ -14,6 +15,7 @@ import { createTimeline } from '../../domain/report/timeline';
 import { getTrailingRange } from '../../domain/time/calendarDate';
 import { useDoseHistory } from '../../queries/useDoseHistory';
 import { useCalendarToday, useNow } from '../../queries/useNow';
+import { SPACING } from '../../theme/layout';
 import { CalendarGrid } from './CalendarGrid';
 import { OutcomeBadges } from './OutcomeBadges';
 
@@ -46,11 +48,15 @@ export function AdherenceCalendar({ medicationId }: { medicationId: string }): R
 
   const counts = countOutcomes(doses);
   const { figure, subject } = getHeadline(counts);
+  const caption = `${subject} in the last ${DAY_COUNT} days`;
   return (
     <Card>
-      <Text role="heading" variant="secondary">
-        <Text variant="title">{figure}</Text> {subject} in the last {DAY_COUNT} days
-      </Text>
+      <View accessible role="heading" aria-label={`${figure} ${caption}`} style={styles.headline}>
+        <Text variant="title">{figure}</Text>
+        <Text variant="secondary" style={styles.caption}>
+          {caption}
+        </Text>
+      </View>
       <CalendarGrid timeline={createTimeline(doses, range)} today={today} />
       <OutcomeBadges counts={counts} />
       {getAdherence(counts) !== null && (
@@ -61,3 +67,8 @@ export function AdherenceCalendar({ medicationId }: { medicationId: string }): R
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  headline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.sm },
+  caption: { flexShrink: 1 },
+});

@@ -3,8 +3,7 @@ import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { useDateFormatter } from '../../components/useDateFormatter';
-import { getAdherence, type OutcomeCounts } from '../../domain/report/adherence';
-import { describeTimeline, getDominantOutcome, type Bucket, type Timeline } from '../../domain/report/timeline';
+import { describeTimeline, listDayOutcomes, type Bucket, type Timeline } from '../../domain/report/timeline';
 import { getWeekday, type CalendarDate } from '../../domain/time/calendarDate';
 import { EVERY_DAY, getWeekdayName, listWeekdays } from '../../domain/time/weekdays';
 import { TONE_COLORS } from '../../theme/colors';
@@ -14,19 +13,11 @@ import { OUTCOME_APPEARANCES } from './OutcomeBadges';
 
 const MAX_CELL_TEXT_SCALE = 1.15;
 
-/** Returns "2/3" for a day with only some doses taken, the count for a day with only as-needed doses, else null. */
-function getCellText(counts: OutcomeCounts): string | null {
-  if (getDominantOutcome(counts) === 'asNeeded') return String(counts.asNeeded);
-  const adherence = getAdherence(counts);
-  if (adherence === null || adherence.percent === 0 || adherence.percent === 100) return null;
-  return `${adherence.takenCount}/${adherence.dueCount}`;
-}
-
 function DayCell({ range, counts }: Bucket): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const outcome = getDominantOutcome(counts);
-  if (outcome === null) {
+  const outcomes = listDayOutcomes(counts);
+  if (outcomes.length === 0) {
     return (
       <View style={[styles.cell, styles.emptyCell]}>
         <Text variant="label" weight="regular" maxScale={MAX_CELL_TEXT_SCALE}>
@@ -35,17 +26,23 @@ function DayCell({ range, counts }: Bucket): ReactElement {
       </View>
     );
   }
-  const { icon, tone } = OUTCOME_APPEARANCES[outcome];
-  const { foreground, background } = TONE_COLORS[tone];
-  const text = getCellText(counts);
+  const isSplit = outcomes.length > 1;
   return (
-    <View style={[styles.cell, { backgroundColor: colors[background] }]}>
-      <Icon icon={icon} color={foreground} size={text === null ? 15 : 11} strokeWidth={text === null ? 2.5 : 3} />
-      {text !== null && (
-        <Text variant="label" weight="bold" color={foreground} maxScale={1}>
-          {text}
-        </Text>
-      )}
+    <View style={styles.cell}>
+      {outcomes.map((outcome) => {
+        const { icon, tone } = OUTCOME_APPEARANCES[outcome];
+        const { foreground, background } = TONE_COLORS[tone];
+        return (
+          <View key={outcome} style={[styles.outcome, { backgroundColor: colors[background] }]}>
+            <Icon icon={icon} color={foreground} size={isSplit ? 12 : 15} strokeWidth={isSplit ? 3 : 2.5} />
+            {outcome === 'asNeeded' && !isSplit && (
+              <Text variant="label" weight="bold" color={foreground} maxScale={1}>
+                {counts.asNeeded}
+              </Text>
+            )}
+          </View>
+        );
+      })}
     </View>
   );
 }
@@ -83,16 +80,7 @@ const useStyles = createStyles(({ colors }) => ({
   grid: { marginHorizontal: -CELL_INSET },
   columns: { flexDirection: 'row', flexWrap: 'wrap' },
   column: { width: `${COLUMN_PERCENT}%`, padding: CELL_INSET },
-  cell: {
-    flexGrow: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    alignContent: 'center',
-    justifyContent: 'center',
-    columnGap: 1,
-    minHeight: 32,
-    borderRadius: 9,
-  },
-  emptyCell: { borderWidth: 1, borderColor: colors.surfaceMuted },
+  cell: { flexDirection: 'row', height: 32, overflow: 'hidden', borderRadius: 9 },
+  outcome: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 2 },
+  emptyCell: { alignItems: 'center', justifyContent: 'center', borderWidth: 1, borderColor: colors.surfaceMuted },
 }));

@@ -1,6 +1,7 @@
 import { FORM_LABELS, ROUTE_LABELS } from '../../medication/forms';
 import { getEndDate, getMedicationStatus, needsVerification, type Medication } from '../../medication/medication';
 import { formatMedicationTitle, formatQuantity } from '../../medication/quantity';
+import { UNVERIFIED_LABEL } from '../../overview/medicationMarks';
 import { describeSchedule } from '../../schedule/describeSchedule';
 import { listDatedTaperSteps } from '../../schedule/expandSchedule';
 import { formatCount } from '../../text/phrases';
@@ -28,7 +29,7 @@ const MAX_LIST_LINE_COUNT = 40;
 const ROW_PADDING_LINE_COUNT = 0.7;
 
 function listMarks(medication: Medication, today: CalendarDate, { formatDate }: DateFormatter): string[] {
-  const marks = needsVerification(medication) ? ['From scan — verify'] : [];
+  const marks = needsVerification(medication) ? [UNVERIFIED_LABEL] : [];
   const { pause } = medication;
   if (pause === null || getMedicationStatus(medication, today) !== 'paused') return marks;
   const resumption = pause.resumption === null ? '' : `, resumes ${formatDate(pause.resumption.date, 'withYear')}`;

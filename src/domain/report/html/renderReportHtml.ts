@@ -1,3 +1,4 @@
+import { MEDICAL_DISCLAIMER, SCAN_DISCLAIMER } from '../../text/disclaimer';
 import type { DateFormatter } from '../../time/dateFormatter';
 import { toCalendarDate } from '../../time/instant';
 import type { Report } from '../report';
@@ -11,7 +12,8 @@ import { renderMedicationList } from './medicationLists';
 import { STYLES } from './styles';
 import { renderEmptySection, renderHeading } from './table';
 
-const DISCLAIMER = markup`<p class="disclaimer"><b>This report is not medical advice.</b> It shows what was entered in the Medication Organizer app, and may be incomplete or wrong. Check names, strengths, directions and schedules against the pharmacy label and the prescriber’s instructions.</p>`;
+/** It precedes the lists, so that it is on page one however long they are. */
+const DISCLAIMER = markup`<p class="disclaimer"><b>${MEDICAL_DISCLAIMER.title}.</b> This report shows what was entered in the Medication Organizer app, and may be incomplete. ${MEDICAL_DISCLAIMER.text} ${SCAN_DISCLAIMER.text}</p>`;
 
 function renderHeader({ person }: Report, createdOn: string): Markup {
   // An empty field must not read as "no known allergies".
@@ -56,6 +58,6 @@ export function renderReportHtml(report: Report, request: ReportRequest, formatt
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'; base-uri 'none'; form-action 'none'">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>Medication report: ${person.name}, ${createdOn}</title>${STYLES}</head>
-<body><main>${renderHeader(report, createdOn)}${currentList}${DISCLAIMER}
+<body><main>${renderHeader(report, createdOn)}${DISCLAIMER}${currentList}
 <div class="${isCurrentListAlone && 'new-page'}">${pastList}${history}</div></main></body></html>`.source;
 }

@@ -51,7 +51,7 @@ tbody { border-bottom: .5pt solid #ccc; }
 .notLogged { font-style: italic; }
 
 .screen-only { display: none; }
-.legend { display: flex; flex-wrap: wrap; gap: .1em 1.4em; padding-bottom: .3em; font-size: .84em; color: #444; }
+.legend { display: flex; flex-wrap: wrap; gap: .1em 1.4em; padding: .5em 0 .3em; font-size: .84em; color: #444; }
 .grid { width: var(--grid-width); font-size: .86em; }
 .grid th, .grid td { padding: .1em 0; text-align: center; }
 .grid td { border-left: .5pt solid #ddd; white-space: nowrap; }
@@ -75,9 +75,12 @@ tbody { border-bottom: .5pt solid #ccc; }
 @page { @bottom-right { content: 'Page ' counter(page) ' of ' counter(pages); font: 7.5pt Roboto, Arial, sans-serif; color: #555; } }
 `;
 
-/** The in-app preview shows the same document, with each table row as a stack that fits a phone. */
+/**
+ * The in-app preview shows the same document, with each table row as a stack that fits a phone.
+ * `-apple-system-body` follows the text size on iOS; Android's web view does so by itself.
+ */
 const SCREEN_STYLES = markup`
-@media screen { body { padding: 20px 16px 32px; font-size: 15px; } .frame { overflow-x: auto; } }
+@media screen { body { padding: 20px 16px 32px; font-size: 15px; font: -apple-system-body; } .frame { overflow-x: auto; } }
 @media screen and (max-width: 760px) {
   h1 { font-size: 2em; }
   header { display: block; }
