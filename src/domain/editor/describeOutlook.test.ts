@@ -7,7 +7,8 @@ const FORMATTER = createDateFormatter({ regionCode: 'US', uses24HourClock: true,
 
 function describeNewMedication(changes) {
   const { input } = getSubmission(buildNewValues(changes));
-  return describeOutlook(input, null, new Date(`${TODAY}T09:00`).getTime(), FORMATTER);
+  const lines = describeOutlook(input, null, new Date(`${TODAY}T09:00`).getTime(), FORMATTER);
+  return lines.map((line) => line.replace(/\s/g, ' '));
 }
 
 describe('describeOutlook', () => {

@@ -4,6 +4,7 @@ import { planMedicationSave, type MedicationInput, type MedicationState } from '
 import { getTodayBoundary } from '../schedule/boundary';
 import { listOccurrences, type Occurrence } from '../schedule/slotRule';
 import type { SlotVersion } from '../schedule/slotVersion';
+import { NO_BREAK_SPACE } from '../text/phrases';
 import { addDays, type CalendarDate } from '../time/calendarDate';
 import type { DateFormatter } from '../time/dateFormatter';
 import type { Instant } from '../time/instant';
@@ -28,7 +29,8 @@ export function describeOutlook(
   { formatRelativeDate, formatTime }: DateFormatter,
 ): string[] {
   const boundary = getTodayBoundary(now);
-  const formatDate = (date: CalendarDate): string => formatRelativeDate(date, boundary.date);
+  const formatDate = (date: CalendarDate): string =>
+    formatRelativeDate(date, boundary.date).replaceAll(' ', NO_BREAK_SPACE);
   const { medication, versions } = planMedicationSave(input, state, now, 'today');
   const { pattern, slots, endsAt } = medication.schedule;
   const status = getMedicationStatus(medication, boundary.date);

@@ -10,7 +10,6 @@ import { FormScreen } from '../../components/FormScreen';
 import { PersonLine } from '../../components/PersonLine';
 import type { EditorValues } from '../../domain/editor/editorValues';
 import type { Submission } from '../../domain/editor/validateValues';
-import { getUserMessage } from '../../domain/errors';
 import { getMedicationStatus } from '../../domain/medication/medication';
 import { SPACING } from '../../theme/layout';
 import { DetailsSection } from './DetailsSection';
@@ -53,13 +52,13 @@ export function MedicationEditor({ title, initialValues, isRestored }: Medicatio
     hasUnsavedChanges: (values) => startsUnsaved || JSON.stringify(values) !== JSON.stringify(initialValues),
   });
   useDiscardGuard(startsUnsaved || isDirty, draft);
-  const { mutate: save, isPending, error } = useSaveMedication(stored === null, draft);
+  const { mutate: save, isPending } = useSaveMedication(stored === null, draft);
 
   async function confirmMarkPast(submission: Submission): Promise<void> {
     const isConfirmed = await dialog.confirm({
       title: `Mark ${submission.input.details.name} as past?`,
-      message: `It ends today and its reminders stop. Its history is kept${isDirty ? ', and so are your changes' : ''}.`,
-      confirmLabel: 'Yes, mark as past',
+      message: `Its reminders stop, and its unlogged doses are removed from today on. Its history is kept${isDirty ? ', and so are your changes' : ''}.`,
+      confirmLabel: 'Move to Past',
     });
     if (isConfirmed) save({ ...submission, shouldMarkPast: true });
   }
@@ -71,9 +70,6 @@ export function MedicationEditor({ title, initialValues, isRestored }: Medicatio
 
   const footer = (
     <>
-      {error && (
-        <Banner kind="error" text={getUserMessage(error, 'This wasn’t saved. Everything is still here. Try again.')} />
-      )}
       <ScheduleSummary />
       <Button label="Save" isBusy={isPending} onPress={() => submit(save)} />
     </>

@@ -108,6 +108,7 @@ describe('no file remains', () => {
     await addPhoto(editor);
     editor.services.failures.setSqlWritesFailing(true);
     await editor.save();
+    await press('OK');
 
     await discard(editor);
 

@@ -39,7 +39,9 @@ export function ScheduleSummary(): ReactElement {
   const sentence = result.isValid
     ? describeSchedule({ schedule: result.input.schedule, asNeeded: result.input.details.asNeeded }, formatter)
     : 'The schedule isn’t complete yet';
-  const lines = result.isValid ? describeOutlook(result.input, data.state, now, formatter) : [];
+  const lines = result.isValid
+    ? describeOutlook(result.input, data.state, now, formatter)
+    : [...result.errors.values()].slice(0, 1);
   const color = result.isValid ? 'primary' : 'textSecondary';
   return (
     <ScrollView

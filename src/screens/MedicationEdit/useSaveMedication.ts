@@ -5,6 +5,7 @@ import { saveMedication } from '../../actions/saveMedication';
 import { useDialog } from '../../components/DialogProvider';
 import { useToast } from '../../components/ToastProvider';
 import type { Submission } from '../../domain/editor/validateValues';
+import { getUserMessage } from '../../domain/errors';
 import { useServices } from '../../services/ServicesContext';
 import { useReminderPermissionPrompt } from '../reminders/useReminderPermissionPrompt';
 import type { DraftAutosave } from './useDraftAutosave';
@@ -12,6 +13,8 @@ import type { DraftAutosave } from './useDraftAutosave';
 interface SaveRequest extends Submission {
   shouldMarkPast?: boolean;
 }
+
+const RETRY_MESSAGE = 'Everything you entered is still here. Check that the phone has free space, then try again.';
 
 const EDIT_START_QUESTION = {
   title: 'When does this change start?',
@@ -41,8 +44,9 @@ export function useSaveMedication(isNew: boolean, draft: DraftAutosave): UseMuta
   }
 
   return useMutation({
+    // A double tap queues a second save, which finds the draft closed.
+    scope: { id: 'saveMedication' },
     async mutationFn(request: SaveRequest) {
-      // A second tap on Save can arrive while the screen is leaving.
       if (!draft.isOpen() || !(await saveWithStart(request))) return;
       const { id, details, schedule } = request.input;
       if (request.shouldMarkPast) await markMedicationPast(services, id);
@@ -52,5 +56,8 @@ export function useSaveMedication(isNew: boolean, draft: DraftAutosave): UseMuta
       navigation.dispatch(isNew ? StackActions.popToTop() : StackActions.pop());
       toast.show({ message: `${details.name} ${request.shouldMarkPast ? 'moved to Past' : 'saved'}` });
     },
+    // A banner would leave no room for the form at large text sizes, since the summary is pinned too.
+    onError: (error) =>
+      void dialog.inform({ title: 'This wasn’t saved', message: getUserMessage(error, RETRY_MESSAGE) }),
   });
 }

@@ -4,6 +4,7 @@ import { useWatch } from 'react-hook-form';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Badge } from '../../../components/Badge';
 import type { EditorValues, ScannedField } from '../../../domain/editor/editorValues';
+import { UNVERIFIED_LABEL } from '../../../domain/overview/medicationMarks';
 
 interface ScanMarkProps {
   field: ScannedField;
@@ -16,5 +17,5 @@ export function ScanMark({ field, style }: ScanMarkProps): ReactElement | null {
     name: ['scannedFields', 'isVerified'],
   });
   if (isVerified || !scannedFields.includes(field)) return null;
-  return <Badge label="From scan — verify" tone="late" icon={ScanText} style={style} />;
+  return <Badge label={UNVERIFIED_LABEL} tone="late" icon={ScanText} style={style} />;
 }

@@ -28,7 +28,7 @@ export function ScheduleSection(): ReactElement {
   const props: ScheduleProps = {
     schedule,
     onChange: field.onChange,
-    getError: (path) => get(fieldState.error, `${path}.message`) as string | undefined,
+    getError: (path) => get<unknown, string | undefined>(fieldState.error, `${path}.message`),
   };
   const hasTimes = kind !== null && kind !== 'asNeeded';
 

@@ -10,7 +10,7 @@ import { capitalize } from '../../../domain/text/phrases';
 import type { ClockTime } from '../../../domain/time/clockTime';
 import { getPeriod, PERIOD_LABELS, PERIODS } from '../../../domain/time/period';
 import { createStyles } from '../../../theme/createStyles';
-import { RADIUS } from '../../../theme/layout';
+import { RADIUS, SPACING } from '../../../theme/layout';
 import { useEditorSession } from '../editorSession';
 
 interface SlotTimeProps {
@@ -68,6 +68,7 @@ const useStyles = createStyles(({ colors }) => ({
   row: { flexDirection: 'row', flexGrow: 1, alignItems: 'center' },
   periodCircle: {
     alignSelf: 'flex-start',
+    marginRight: SPACING.sm,
     padding: 10,
     borderRadius: RADIUS.round,
     backgroundColor: colors.surfaceMuted,

@@ -8,7 +8,7 @@ import { SwitchRow } from '../../../components/SwitchRow';
 import { useDateFormatter } from '../../../components/useDateFormatter';
 import type { PatternValues } from '../../../domain/editor/editorValues';
 import { listTypedStepDates } from '../../../domain/editor/listTypedStepDates';
-import type { DatedTaperStep } from '../../../domain/schedule/expandSchedule';
+import { formatStepDates } from '../../../domain/overview/taperTimeline';
 import { MAX_TAPER_STEP_COUNT } from '../../../domain/schedule/scheduleSchema';
 import type { CalendarDate } from '../../../domain/time/calendarDate';
 import { SPACING } from '../../../theme/layout';
@@ -20,16 +20,10 @@ export function TaperSteps(props: ScheduleProps & { anchorDate: CalendarDate }):
   const { schedule, onChange, getError, anchorDate } = props;
   const { steps, isLastStepOpenEnded } = schedule.pattern;
   const { today } = useEditorSession().context;
-  const { formatDate } = useDateFormatter();
+  const formatter = useDateFormatter();
   const datedSteps = listTypedStepDates(schedule.pattern, anchorDate);
   const changePattern = (changes: Partial<PatternValues>): void =>
     onChange({ ...schedule, pattern: { ...schedule.pattern, ...changes } });
-
-  function describeDates({ firstDate, lastDate }: DatedTaperStep): string {
-    const firstDay = formatDate(firstDate, 'monthDay');
-    if (lastDate === null) return `From ${firstDay}`;
-    return lastDate === firstDate ? firstDay : `${firstDay} – ${formatDate(lastDate, 'monthDay')}`;
-  }
 
   return (
     <ListGroup>
@@ -42,7 +36,7 @@ export function TaperSteps(props: ScheduleProps & { anchorDate: CalendarDate }):
               step={step}
               stepNumber={index + 1}
               unit={schedule.unit}
-              dates={datedStep && describeDates(datedStep)}
+              dates={datedStep && formatStepDates(datedStep, formatter)}
               isCurrent={
                 datedStep !== undefined && datedStep.firstDate <= today && today <= (datedStep.lastDate ?? today)
               }

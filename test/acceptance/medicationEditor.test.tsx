@@ -1,0 +1,109 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { logDoses } from '../../src/actions/doseActions';
+import { acceptDisclaimer, addMedication, addPerson, getDoses } from '../builders';
+import { createPhoneServices, renderApp } from '../renderApp';
+import { chooseOption } from '../renderEditor';
+import { choosePickerValue, enterText, press } from '../screenActions';
+
+async function openProfile(now, prepare = async () => undefined) {
+  const services = createPhoneServices({ now });
+  await acceptDisclaimer(services);
+  await prepare(services, await addPerson(services));
+  const app = await renderApp(services);
+  await press('People', 'tab');
+  await press(/^Mom,/);
+  return app;
+}
+
+async function openNewMedication() {
+  const app = await openProfile('2027-02-01T06:00');
+  await press('Add medication');
+  await press('Enter manually');
+  return app;
+}
+
+async function openLisinopril(prepare = async () => undefined) {
+  const app = await openProfile('2027-02-01T09:00', async (services, personId) => {
+    await services.notifications.requestPermission();
+    await addMedication(services, personId);
+    await prepare(services);
+  });
+  await press(/^Lisinopril/);
+  await press('Edit');
+  await screen.findByLabelText('Name');
+  return app;
+}
+
+describe('the medication editor', () => {
+  it('acceptance check 2: a dose at 08:00 and 20:00 daily gives a pending card in Morning and in Evening', async () => {
+    await openNewMedication();
+    await enterText('Name', 'Amoxicillin');
+    await enterText('Strength', '500 mg');
+    await chooseOption('How often', 'Twice a day');
+
+    await press('Save');
+    await press('Not now');
+    await press('Today', 'tab');
+
+    const cards = await screen.findAllByRole('button', { name: /^Mom, Amoxicillin/ });
+    expect(cards).toHaveLength(2);
+    expect(cards[0]).toHaveAccessibleName(/500\smg, 1\stablet, 8:00\sAM, Upcoming/);
+    expect(cards[1]).toHaveAccessibleName(/500\smg, 1\stablet, 8:00\sPM, Upcoming/);
+    expect(screen.getByRole('heading', { name: 'Morning' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Evening' })).toBeOnTheScreen();
+  });
+
+  it('case 9: a taken dose does not come due again when its medication is renamed and its time moves', async () => {
+    const app = await openLisinopril(async (services) => {
+      await logDoses(services, await getDoses(services, '2027-02-01'), { status: 'taken' });
+    });
+    await enterText('Name', 'Zestril');
+    await press(/^Time 1,/);
+    await choosePickerValue('10:00');
+
+    await press('Save');
+    await screen.findByText('Zestril saved');
+
+    expect(await getDoses(app.services, '2027-02-01', '2027-02-02')).toMatchObject([
+      { date: '2027-02-01', time: '08:00', name: 'Lisinopril', record: { status: 'taken' } },
+      { date: '2027-02-02', time: '10:00', name: 'Zestril', record: null },
+    ]);
+  });
+});
+
+describe('a restart', () => {
+  it('reopens a new medication that was left in the background, and saves it', async () => {
+    const app = await openNewMedication();
+    await enterText('Name', 'Warfarin');
+    await app.runEvent(() => app.services.setForeground(false));
+
+    const { services } = await app.restart();
+
+    expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Warfarin');
+    await press('Save');
+    await press('Not now');
+    expect(await getDoses(services, '2027-02-01')).toMatchObject([{ name: 'Warfarin' }]);
+  });
+
+  it('reopens an edit that was autosaved while typing', async () => {
+    const app = await openLisinopril();
+    await enterText('Strength', '20 mg');
+    await waitFor(async () => expect(await app.services.files.listFiles('drafts')).toHaveLength(1));
+
+    await app.restart();
+
+    expect(await screen.findByLabelText('Strength')).toHaveDisplayValue('20 mg');
+    expect(screen.getByRole('heading', { name: 'Edit medication' })).toBeOnTheScreen();
+  });
+
+  it.each([[['Save']], [['Cancel', 'Discard']]])('does not reopen the editor after %j', async (buttonNames) => {
+    const app = await openLisinopril();
+    await enterText('Strength', '20 mg');
+    await app.runEvent(() => app.services.setForeground(false));
+    for (const name of buttonNames) await press(name);
+
+    await app.restart();
+
+    expect(screen.queryByLabelText('Strength')).toBeNull();
+  });
+});
