@@ -247,7 +247,7 @@ describe('pause', () => {
     await press('Resume today');
     await app.waitUntilIdle();
 
-    expect(screen.getByText('Choose one of the two.')).toBeOnTheScreen();
+    expect(screen.getByText('Choose how the schedule should go on.')).toBeOnTheScreen();
     expect(await listQuantities(app.services, '2027-01-14', '2027-02-14')).toEqual([]);
   });
 });

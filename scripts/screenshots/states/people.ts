@@ -123,8 +123,8 @@ const PERSON_STATES = [
 
 const MEDICATION_STATES = [
   defineState('medication-detail', REFERENCE, ...LISINOPRIL, revealText('Schedule')),
-  defineState('medication-detail-supply', REFERENCE, ...LISINOPRIL, revealText(/^Runs out/)),
-  defineState('medication-detail-history', REFERENCE, ...LISINOPRIL, revealText(/^Yesterday, /)),
+  defineState('medication-detail-supply', REFERENCE, ...LISINOPRIL, revealText('Pharmacy')),
+  defineState('medication-detail-history', REFERENCE, ...LISINOPRIL, revealText(/^Show the last/)),
   defineState('medication-detail-manage', REFERENCE, ...LISINOPRIL, revealText('Delete medication')),
   defineState('medication-detail-refill', REFERENCE, ...LISINOPRIL, pressButton('Refill'), revealText('Add to supply')),
   defineState(

@@ -13,7 +13,9 @@ export interface SupplySummary {
 
 /** Without a dispensed quantity, a month's supply fills the bar. */
 const FULL_SUPPLY_DAY_COUNT = 30;
-const LAST_DAY_WITHOUT_YEAR = 300;
+const YEAR_DAY_COUNT = 365;
+/** A run-out date further away than this is written with its year. */
+const NEAR_DAY_COUNT = 180;
 
 function describeOutlook(
   overview: MedicationOverview,
@@ -26,12 +28,12 @@ function describeOutlook(
   if (remainingQuantity === 0 || status !== 'active') return null;
   if (runOutDate === null) {
     if (slots.length === 0) return null;
-    const isShortCourse = endsAt !== null && countDaysBetween(today, endsAt.date) <= 365;
+    const isShortCourse = endsAt !== null && countDaysBetween(today, endsAt.date) <= YEAR_DAY_COUNT;
     return isShortCourse ? 'Enough for the scheduled doses' : 'Enough for over a year';
   }
   const dayCount = countDaysBetween(today, runOutDate);
   if (dayCount <= 1) return dayCount === 0 ? 'Runs out today' : 'Runs out tomorrow';
-  return `Runs out ${formatter.formatDate(runOutDate, dayCount > LAST_DAY_WITHOUT_YEAR ? 'withYear' : 'long')}`;
+  return `Runs out ${formatter.formatDate(runOutDate, dayCount > NEAR_DAY_COUNT ? 'withYear' : 'long')}`;
 }
 
 function getLevel({ medication, today }: MedicationOverview, forecast: SupplyForecast): number | null {

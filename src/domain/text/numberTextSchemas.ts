@@ -9,9 +9,8 @@ export function createQuantityTextSchema(quantitySchema: z.ZodNumber): NumberTex
     .string()
     .transform((text, context) => {
       const result = parseQuantity(text);
-      if (result.isValid) return result.quantity;
-      context.addIssue(result.message);
-      return z.NEVER;
+      if (!result.isValid) context.addIssue(result.message);
+      return result.isValid ? result.quantity : NaN;
     })
     .pipe(quantitySchema);
 }

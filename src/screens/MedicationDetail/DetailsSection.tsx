@@ -15,7 +15,7 @@ export function DetailsSection({ detail }: { detail: MedicationDetail }): ReactE
   const { medication, forecast, photos } = detail;
   const { dispensedQuantity, schedule } = medication;
   const endDate = getEndDate(medication);
-  const texts = { Directions: medication.directions, Notes: medication.notes, Prescriber: medication.prescriber };
+  const texts = { Notes: medication.notes, Prescriber: medication.prescriber };
   const facts = {
     Form: FORM_LABELS[medication.form],
     Route: ROUTE_LABELS[medication.route],

@@ -4,6 +4,7 @@ import { pauseMedication } from '../../actions/medicationActions';
 import { Banner } from '../../components/Banner';
 import { ListGroup } from '../../components/Card';
 import { DateField } from '../../components/DateField';
+import { FieldError } from '../../components/FieldError';
 import { Sheet } from '../../components/Sheet';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useToast } from '../../components/ToastProvider';
@@ -18,7 +19,8 @@ import { addDays } from '../../domain/time/calendarDate';
 import { useNow } from '../../queries/useNow';
 import { useServices } from '../../services/ServicesContext';
 import { SaveFooter } from '../forms/SaveFooter';
-import { ResumeModePicker } from './ResumeModePicker';
+import { MODE_REQUIRED_MESSAGE, ResumeModePicker } from './ResumeModePicker';
+import { SheetSubject } from './SheetSubject';
 
 /** Pauses the medication, or changes the resume date of its pause. */
 export function PauseSheet({ state, onClose }: { state: MedicationState; onClose: () => void }): ReactElement {
@@ -33,6 +35,7 @@ export function PauseSheet({ state, onClose }: { state: MedicationState; onClose
   const [date, setDate] = useState(pause?.resumption?.date ?? null);
   const [mode, setMode] = useState(hasModeChoice ? (pause?.resumption?.mode ?? null) : 'keepDates');
   const [hasSubmitted, setHasSubmitted] = useState(false);
+  const isModeMissing = date !== null && mode === null;
   const pausing = useMutation({
     mutationFn: (resumption: Pause['resumption']) => pauseMedication(services, medication.id, resumption),
     onSuccess() {
@@ -56,8 +59,14 @@ export function PauseSheet({ state, onClose }: { state: MedicationState; onClose
     <Sheet
       title={pause ? 'Resume date' : 'Pause'}
       onClose={onClose}
-      footer={<SaveFooter label={pause ? 'Save' : 'Pause from today'} mutation={pausing} onPress={submit} />}
+      footer={
+        <>
+          <FieldError message={hasSubmitted && isModeMissing ? MODE_REQUIRED_MESSAGE : undefined} />
+          <SaveFooter label={pause ? 'Save' : 'Pause from today'} mutation={pausing} onPress={submit} />
+        </>
+      }
     >
+      <SheetSubject medication={medication} />
       <ListGroup>
         <SwitchRow
           title="Resume on a date"
@@ -77,12 +86,7 @@ export function PauseSheet({ state, onClose }: { state: MedicationState; onClose
       {date === null && <Banner text="No doses or reminders until you resume it. Paused days don’t count as missed." />}
       {date !== null && !hasModeChoice && <Banner text={describeOutcome('keepDates')} />}
       {date !== null && hasModeChoice && (
-        <ResumeModePicker
-          value={mode}
-          onChange={setMode}
-          describeOutcome={describeOutcome}
-          isRequiredShown={hasSubmitted}
-        />
+        <ResumeModePicker value={mode} onChange={setMode} describeOutcome={describeOutcome} />
       )}
     </Sheet>
   );

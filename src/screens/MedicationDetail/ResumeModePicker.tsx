@@ -3,7 +3,6 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ListGroup } from '../../components/Card';
-import { FieldError } from '../../components/FieldError';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
@@ -15,8 +14,9 @@ interface ResumeModePickerProps {
   value: ResumeMode | null;
   onChange: (mode: ResumeMode) => void;
   describeOutcome: (mode: ResumeMode) => string;
-  isRequiredShown: boolean;
 }
+
+export const MODE_REQUIRED_MESSAGE = 'Choose how the schedule should go on.';
 
 const QUESTION = 'How should the schedule go on?';
 const OPTIONS: { mode: ResumeMode; title: string }[] = [
@@ -24,19 +24,13 @@ const OPTIONS: { mode: ResumeMode; title: string }[] = [
   { mode: 'keepDates', title: 'Keep the original dates' },
 ];
 
-export function ResumeModePicker({
-  value,
-  onChange,
-  describeOutcome,
-  isRequiredShown,
-}: ResumeModePickerProps): ReactElement {
+export function ResumeModePicker({ value, onChange, describeOutcome }: ResumeModePickerProps): ReactElement {
   const options = OPTIONS.map((option) => ({ ...option, outcome: describeOutcome(option.mode) }));
   return (
     <View role="radiogroup" aria-label={QUESTION} style={styles.group}>
-      <View style={styles.question}>
-        <Text color="textSecondary">{QUESTION}</Text>
-        <FieldError message={isRequiredShown && value === null ? 'Choose one of the two.' : undefined} />
-      </View>
+      <Text color="textSecondary" style={styles.question}>
+        {QUESTION}
+      </Text>
       <ListGroup>
         {options.map(({ mode, title, outcome }) => (
           <ListRow

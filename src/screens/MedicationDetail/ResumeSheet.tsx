@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { resumeMedication } from '../../actions/medicationActions';
+import { FieldError } from '../../components/FieldError';
 import { Sheet } from '../../components/Sheet';
 import { useToast } from '../../components/ToastProvider';
 import { useDateFormatter } from '../../components/useDateFormatter';
@@ -12,7 +13,8 @@ import type { ResumeMode } from '../../domain/schedule/schedule';
 import { useNow } from '../../queries/useNow';
 import { useServices } from '../../services/ServicesContext';
 import { SaveFooter } from '../forms/SaveFooter';
-import { ResumeModePicker } from './ResumeModePicker';
+import { MODE_REQUIRED_MESSAGE, ResumeModePicker } from './ResumeModePicker';
+import { SheetSubject } from './SheetSubject';
 
 export function ResumeSheet({ state, onClose }: { state: MedicationState; onClose: () => void }): ReactElement {
   const services = useServices();
@@ -39,12 +41,17 @@ export function ResumeSheet({ state, onClose }: { state: MedicationState; onClos
     <Sheet
       title="Resume"
       onClose={onClose}
-      footer={<SaveFooter label="Resume today" mutation={resuming} onPress={submit} />}
+      footer={
+        <>
+          <FieldError message={hasSubmitted && mode === null ? MODE_REQUIRED_MESSAGE : undefined} />
+          <SaveFooter label="Resume today" mutation={resuming} onPress={submit} />
+        </>
+      }
     >
+      <SheetSubject medication={state.medication} />
       <ResumeModePicker
         value={mode}
         onChange={setMode}
-        isRequiredShown={hasSubmitted}
         describeOutcome={(option) =>
           describeChangeOutcome(state, applyResume(state, option, boundary), boundary, formatter)
         }

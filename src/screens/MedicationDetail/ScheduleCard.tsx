@@ -30,7 +30,6 @@ function DoseToLogRow({ dose, today }: { dose: Dose; today: CalendarDate }): Rea
       label="To log"
       title={title}
       value={<DoseStatusBadge state={state} />}
-      hasChevron={false}
       accessibilityLabel={`To log: ${title}, ${DOSE_STATE_LABELS[state]}`}
       onPress={() => navigation.navigate('DoseDetail', { dose: { id, medicationId, date } })}
     />
@@ -52,6 +51,7 @@ export function ScheduleCard({ detail }: { detail: MedicationDetail }): ReactEle
         subtitle={describePosition(detail, formatter)}
       />
       {taperSteps.length > 0 && <TaperTimeline steps={taperSteps} />}
+      {medication.directions !== '' && <ListRow label="Directions" title={medication.directions} />}
       {listDosesToLog(doses, now).map((dose) => (
         <DoseToLogRow key={dose.id} dose={dose} today={today} />
       ))}
