@@ -1,0 +1,57 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { CheckboxRow } from '../../components/CheckboxRow';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import type { Candidate } from '../../domain/scan/candidates';
+import { createStyles } from '../../theme/createStyles';
+import { RADIUS, SPACING } from '../../theme/layout';
+import { useTheme } from '../../theme/theme';
+
+interface CandidateRowProps {
+  candidate: Candidate;
+  isSelected: boolean;
+  /** Replaces the candidate's detail, and disables the row. */
+  disabledReason?: string;
+  onChange: (isSelected: boolean) => void;
+}
+
+export function CandidateRow({ candidate, isSelected, disabledReason, onChange }: CandidateRowProps): ReactElement {
+  const styles = useStyles();
+  const { isLargeText } = useTheme();
+  const { label, text, warning } = candidate;
+  const detail = disabledReason ?? candidate.detail;
+  return (
+    <CheckboxRow
+      label={label}
+      title={text}
+      subtitle={detail}
+      accessibilityLabel={[label, text, detail, warning].filter(Boolean).join(', ')}
+      value={isSelected}
+      isDisabled={disabledReason !== undefined}
+      onChange={onChange}
+    >
+      {warning !== undefined && (
+        <View style={styles.warning}>
+          <Icon icon={TriangleAlert} color="late" size={isLargeText ? 20 : 17} />
+          <Text variant="secondary" color="late" style={styles.warningText}>
+            {warning}
+          </Text>
+        </View>
+      )}
+    </CheckboxRow>
+  );
+}
+
+const useStyles = createStyles(({ colors, isLargeText }) => ({
+  warning: {
+    flexDirection: isLargeText ? 'column' : 'row',
+    gap: SPACING.sm,
+    marginTop: 6,
+    padding: SPACING.sm,
+    borderRadius: RADIUS.small,
+    backgroundColor: colors.lateSoft,
+  },
+  warningText: { flexShrink: 1, marginTop: -1 },
+}));
