@@ -122,7 +122,7 @@ const photoSchema = photoFileSchema.extend({ id: idSchema, medicationId: idSchem
 
 /**
  * Entries pass through these schemas when they are written and when they are read. A new field of an entity fails the
- * type check here, and any change to a schema fails the comparison with docs/backup-v1.schema.json.
+ * type check here, and any change to a schema fails the comparison with test/fixtures/backup-v1.schema.json.
  */
 export const ENTRY_SCHEMAS: { [Name in CollectionName]: z.ZodType<Entries[Name]> } = {
   people: personSchema,

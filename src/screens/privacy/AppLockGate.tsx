@@ -18,7 +18,7 @@ export function AppLockGate({ children }: { children: ReactNode }): ReactElement
   const status = useSyncExternalStore(appLock.subscribe, appLock.getStatus);
   const isLocked = isAppLockOn && status !== 'unlocked';
 
-  useEffect(() => (isAppLockOn ? appLock.start() : undefined), [appLock, isAppLockOn]);
+  useEffect(() => (isAppLockOn ? appLock.start() : appLock.reset()), [appLock, isAppLockOn]);
   useEffect(() => {
     // After a failure, the lock screen still covers the app from the moment it enters the background.
     services.authenticator.setSnapshotHidden(isAppLockOn).catch(() => undefined);

@@ -12,7 +12,10 @@ export interface AppLock {
   subscribe: (listener: () => void) => () => void;
   /** Locks on each move to the background until the returned function is called. */
   start: () => () => void;
+  /** Opens the system's prompt. */
   unlock: () => void;
+  /** Unlocks without a prompt. Call it when the lock is turned off. */
+  reset: () => void;
 }
 
 interface AppLockOptions {
@@ -103,5 +106,6 @@ export function createAppLock(services: Services, options: AppLockOptions): AppL
       return unsubscribe;
     },
     unlock: () => void authenticate(),
+    reset: () => setStatus('unlocked'),
   };
 }
