@@ -1,5 +1,6 @@
 import type { CoreServices } from '../src/services/services';
 import { loadSampleHousehold } from './sampleHousehold';
+import { DECADE_DAY_COUNT, loadBenchmarkHousehold } from './samples/benchmarkHousehold';
 import { loadEdgeCaseHousehold } from './samples/edgeCaseHousehold';
 import { loadBusyDay, loadCompleteDay, loadLongNames, loadNoMedications } from './samples/edgeHouseholds';
 import { loadReportHousehold } from './samples/reportHousehold';
@@ -19,6 +20,7 @@ export const SAMPLES: Record<string, Sample> = {
   completeDay: { label: 'Load a complete day', load: loadCompleteDay },
   noMedications: { label: 'Load one person', load: loadNoMedications },
   reports: { label: 'Load a five-dose report', load: loadReportHousehold },
+  tenYears: { label: 'Load ten years', load: (services) => loadBenchmarkHousehold(services, DECADE_DAY_COUNT) },
 };
 
 export function getSample(name: string): Sample {

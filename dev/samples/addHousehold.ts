@@ -35,7 +35,7 @@ export function createMedicationInput(
   };
 }
 
-function backdateServices(services: CoreServices, dayCount: number): CoreServices {
+export function backdateServices(services: CoreServices, dayCount: number): CoreServices {
   const date = addDays(toCalendarDate(services.clock.getNow()), -dayCount);
   return { ...services, clock: { ...services.clock, getNow: () => toInstant({ date, time: '07:00' }) } };
 }
