@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
+import { openChooser, scanSample } from '../../../test/e2e/support/labelScan';
 import {
+  addPhoto,
   chooseOption,
   choosePickerValue,
   chooseScheduleKind,
@@ -10,6 +12,7 @@ import {
   openProfile,
   openStoredMedication,
 } from '../../../test/e2e/support/medicationEditor';
+import { reloadPreview } from '../../preview/previewPage';
 import { enableFailure, showText } from '../pageActions';
 import type { ScreenState } from '../screenState';
 
@@ -19,13 +22,6 @@ const LONG_NAME = 'Hydrocodone bitartrate and acetaminophen extended-release ora
 
 async function scrollToTop(page: Page, heading: string): Promise<void> {
   await getControl(page, heading, 'heading').evaluate((element) => element.scrollIntoView({ block: 'start' }));
-}
-
-async function addPhoto(page: Page, kind: 'bottle' | 'pill'): Promise<void> {
-  await getControl(page, `Add ${kind} photo`).click();
-  await getControl(page, 'Choose from library').click();
-  await getControl(page, 'Clear label').click();
-  await getControl(page, new RegExp(`^Remove ${kind} photo`)).waitFor();
 }
 
 /** `prepare` starts in an empty editor for Mom. */
@@ -55,7 +51,37 @@ function defineStoredState(name: string, personName: string, medicationName: str
   };
 }
 
+function defineScanState(name: string, sampleName: string, expectedText: string): ScreenState {
+  return {
+    name,
+    parameters: { sample: 'reference' },
+    async prepare(page) {
+      await openChooser(page, 'Sam');
+      await getControl(page, 'Scan label').click();
+      await scanSample(page, sampleName);
+      await getControl(page, 'Continue').click();
+      await showText(page, expectedText);
+    },
+  };
+}
+
 export const EDITOR_STATES: ScreenState[] = [
+  defineScanState('editor-from-scan', 'Clear label', 'I checked against the label'),
+  defineScanState('editor-scan-without-schedule', 'Left half of a label', 'The scan gave no schedule'),
+  {
+    ...defineStoredState('editor-start-question', 'Mom', 'Lisinopril', async (page) => {
+      await getControl(page, 'Add a time').click();
+      await getControl(page, 'Save').click();
+      await getControl(page, 'Start tomorrow').waitFor();
+    }),
+    parameters: { sample: 'completeDay' },
+  },
+  defineNewState('editor-restored', async (page) => {
+    await fillField(page, 'Strength', '5 mg');
+    await page.evaluate(() => window.preview?.setForeground(false));
+    await reloadPreview(page);
+    await showText(page, 'Your unsaved changes were kept.');
+  }),
   defineNewState('editor-new', (page) => getControl(page, 'Save').waitFor()),
   defineNewState('editor-suggestions', async (page) => {
     await fillField(page, 'Name', 'gabapintin');

@@ -24,13 +24,8 @@ export function DetailsSection(): ReactElement {
           <DirectionsOffer />
         </View>
         <ScannedSelectField field="route" label="Route" options={ROUTE_OPTIONS} value={route} onChange={setRoute} />
-        <FormTextField name="purpose" label="Purpose" placeholder="Such as blood pressure" />
-        <FormTextField
-          name="prescriber"
-          label="Prescriber"
-          placeholder="Add a doctor or clinic"
-          autoCapitalize="words"
-        />
+        <FormTextField name="purpose" label="Purpose" placeholder="Add what it’s for" />
+        <FormTextField name="prescriber" label="Prescriber" placeholder="Add a doctor" autoCapitalize="words" />
         <AppearanceField />
         <FormSwitchRow name="areRemindersOn" title="Reminders" subtitle="A notification at each dose time" />
         <FormTextField name="notes" label="Notes" placeholder="Add a note" multiline />

@@ -43,7 +43,7 @@ export function EssentialsSection(): ReactElement {
         <FormTextField
           name="name"
           label="Name"
-          placeholder="Type the name on the label"
+          placeholder="Add the name"
           autoCorrect={false}
           autoComplete="off"
           returnKeyType="next"

@@ -15,7 +15,7 @@ import type { PhotoFile } from '../../domain/medication/photoFile';
 import type { PhotoSource } from '../../services/photoPicker';
 import { useServices } from '../../services/ServicesContext';
 import { createStyles } from '../../theme/createStyles';
-import { RADIUS } from '../../theme/layout';
+import { RADIUS, SHADOWS } from '../../theme/layout';
 import { AddPhotoTile } from '../photos/AddPhotoTile';
 import { PhotoStrip } from '../photos/PhotoStrip';
 import { useCameraAccess } from '../photos/useCameraAccess';
@@ -73,7 +73,7 @@ export function PhotosSection({ draft }: { draft: DraftAutosave }): ReactElement
         style={styles.remove}
       >
         <View style={styles.removeCircle}>
-          <Icon icon={X} color="onInverseSurface" size={15} strokeWidth={2.8} />
+          <Icon icon={X} color="text" size={15} strokeWidth={2.8} />
         </View>
       </Touchable>
     );
@@ -103,5 +103,10 @@ export function PhotosSection({ draft }: { draft: DraftAutosave }): ReactElement
 
 const useStyles = createStyles(({ colors }) => ({
   remove: { position: 'absolute', top: -6, right: -6, alignItems: 'center' },
-  removeCircle: { padding: 5, borderRadius: RADIUS.round, backgroundColor: colors.inverseSurface },
+  removeCircle: {
+    padding: 5,
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.surface,
+    boxShadow: SHADOWS.floating,
+  },
 }));

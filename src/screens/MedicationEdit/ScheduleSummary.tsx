@@ -18,7 +18,7 @@ import { useTheme } from '../../theme/theme';
 import { useEditorSession } from './editorSession';
 
 /** The summary is pinned, so it grows less than other text and scrolls beyond its share of the screen's height. */
-const MAX_TEXT_SCALE = 1.3;
+const MAX_TEXT_SCALE = 1.5;
 const HEIGHT_SHARE = { withoutKeyboard: 0.2, withKeyboard: 0.075 };
 
 /** Restates the schedule with its next dates, so that a weekly medication entered as daily stands out. */

@@ -20,7 +20,7 @@ function SupplyCountField({ unit }: { unit: DoseUnit }): ReactElement {
   return (
     <TextField
       label="Supply on hand"
-      placeholder="Add what is left"
+      placeholder="Add a count"
       keyboardType="decimal-pad"
       value={text}
       hint={isStoredCountHidden ? `It was ${formatQuantity(storedCount, field.value.unit)}. Count again.` : undefined}
@@ -50,21 +50,21 @@ export function SupplySection(): ReactElement {
         <FormTextField
           name="dispensedQuantity"
           label="Dispensed quantity"
-          placeholder="Add the amount in one fill"
+          placeholder="Add a count"
           keyboardType="decimal-pad"
           trailing={<Text color="textSecondary">{getUnitLabel(unit, 2)}</Text>}
         />
         <FormTextField
           name="rxNumber"
           label="Rx number"
-          placeholder="Add the number on the label"
+          placeholder="Add a number"
           autoCapitalize="characters"
           autoCorrect={false}
         />
         <FormTextField
           name="pharmacyPhone"
           label="Pharmacy phone"
-          placeholder="Add a number for refills"
+          placeholder="Add a number"
           keyboardType="phone-pad"
         />
       </ListGroup>

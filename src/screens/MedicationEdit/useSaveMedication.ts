@@ -14,7 +14,7 @@ interface SaveRequest extends Submission {
   shouldMarkPast?: boolean;
 }
 
-const RETRY_MESSAGE = 'Everything you entered is still here. Check that the phone has free space, then try again.';
+const RETRY_MESSAGE = 'Everything you entered is still here. Please try again.';
 
 const EDIT_START_QUESTION = {
   title: 'When does this change start?',

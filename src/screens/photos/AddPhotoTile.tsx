@@ -33,14 +33,14 @@ export function AddPhotoTile({ label, isBusy, isDisabled, onPress }: AddPhotoTil
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, isLargeText }) => ({
   tile: {
     width: THUMBNAIL_SIZE,
     minHeight: THUMBNAIL_SIZE,
     alignItems: 'center',
     gap: SPACING.xs,
     paddingVertical: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
+    paddingHorizontal: isLargeText ? SPACING.xs : SPACING.lg,
     borderRadius: RADIUS.button,
     backgroundColor: colors.primarySoft,
   },

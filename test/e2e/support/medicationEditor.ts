@@ -123,3 +123,11 @@ export async function addMedication(page: Page, entry: MedicationEntry): Promise
   await getControl(page, 'Save').click();
   await expect(page.getByRole('heading', { name: 'New medication' })).toBeHidden();
 }
+
+/** Adds a sample photo from the library to the open editor. */
+export async function addPhoto(page: Page, kind: 'bottle' | 'pill'): Promise<void> {
+  await getControl(page, `Add ${kind} photo`).click();
+  await getControl(page, 'Choose from library').click();
+  await getControl(page, 'Clear label').click();
+  await getControl(page, new RegExp(`^Remove ${kind} photo`)).waitFor();
+}

@@ -15,7 +15,7 @@ export function DuplicateWarning(): ReactElement | null {
     <Banner
       kind="warning"
       title={`${data.person.name} already has ${formatMedicationTitle(duplicate)}`}
-      text="Saving this one too lists both, each with its own doses."
+      text="If you save this one, both will have doses."
     />
   );
 }

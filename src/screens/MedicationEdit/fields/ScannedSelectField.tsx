@@ -17,5 +17,11 @@ export function ScannedSelectField<Value>({ field, ...selectProps }: ScannedSele
 }
 
 const styles = StyleSheet.create({
-  mark: { marginTop: -SPACING.xs, paddingBottom: SPACING.md, paddingHorizontal: SPACING.lg, pointerEvents: 'none' },
+  mark: {
+    justifyContent: 'flex-end',
+    marginTop: -SPACING.xs,
+    paddingBottom: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    pointerEvents: 'none',
+  },
 });

@@ -15,7 +15,7 @@ const SEGMENTS: { value: Kind | 'other'; label: string }[] = [
 ];
 
 const OTHER_KINDS: { kind: Kind; label: string; description: string }[] = [
-  { kind: 'interval', label: 'Interval', description: 'Every few days or weeks' },
+  { kind: 'interval', label: 'Interval', description: 'Every other day, or every few days or weeks' },
   { kind: 'alternating', label: 'Alternating', description: 'One quantity one day, another the next' },
   { kind: 'cycle', label: 'Cycle', description: 'Days on, then days off' },
   { kind: 'monthly', label: 'Monthly', description: 'On one date each month' },

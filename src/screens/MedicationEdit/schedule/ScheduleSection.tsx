@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { get, useController, useWatch } from 'react-hook-form';
+import { Banner } from '../../../components/Banner';
 import { FieldError } from '../../../components/FieldError';
 import { SectionHeader } from '../../../components/SectionHeader';
-import { Text } from '../../../components/Text';
+
 import type { EditorValues } from '../../../domain/editor/editorValues';
 import { getAnchorDate } from '../../../domain/editor/scheduleStart';
 import { useEditorSession } from '../editorSession';
@@ -40,7 +41,7 @@ export function ScheduleSection(): ReactElement {
         onChange={(chosenKind) => props.onChange({ ...schedule, pattern: { ...schedule.pattern, kind: chosenKind } })}
       />
       <FieldError message={props.getError('pattern.kind')} />
-      {kind === null && <Text variant="secondary">The scan gave no schedule. Choose the one on the label.</Text>}
+      {kind === null && <Banner kind="warning" text="The scan gave no schedule. Choose the one on the label." />}
       <PatternFields {...props} />
       {kind === 'taper' && <TaperSteps {...props} anchorDate={getAnchorDate(values, context)} />}
       {hasTimes && <FrequencyFields {...props} />}

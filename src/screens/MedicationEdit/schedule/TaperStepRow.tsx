@@ -11,6 +11,7 @@ import { getTypedUnitLabel, parseCount } from '../../../domain/editor/numberText
 import type { DoseUnit } from '../../../domain/medication/quantity';
 import { createStyles } from '../../../theme/createStyles';
 import { RADIUS, SPACING } from '../../../theme/layout';
+import { useTheme } from '../../../theme/theme';
 import { FONT_FAMILIES } from '../../../theme/typography';
 
 type StepValues = PatternValues['steps'][number];
@@ -31,6 +32,8 @@ interface TaperStepRowProps {
 export function TaperStepRow(props: TaperStepRowProps): ReactElement {
   const { step, stepNumber, unit, dates, isCurrent, isOpenEnded, errors, onChange, onRemove } = props;
   const styles = useStyles();
+  const { isLargeText } = useTheme();
+  const datesText = dates !== undefined && <Text variant="secondary">{dates}</Text>;
 
   function renderInput(field: keyof StepValues, label: string, unitLabel: string): ReactElement {
     return (
@@ -61,7 +64,7 @@ export function TaperStepRow(props: TaperStepRowProps): ReactElement {
         <View style={styles.header}>
           <View style={styles.heading}>
             <Text variant="secondary" weight="bold" color="text">{`Step ${stepNumber}`}</Text>
-            {dates !== undefined && <Text variant="secondary">{dates}</Text>}
+            {!isLargeText && datesText}
             {isCurrent && <Badge label="Now" tone="primary" />}
           </View>
           <IconButton
@@ -72,13 +75,15 @@ export function TaperStepRow(props: TaperStepRowProps): ReactElement {
             onPress={onRemove}
           />
         </View>
+        {isLargeText && datesText}
         <View style={styles.inputs}>
-          {renderInput(
-            'quantity',
-            'Quantity',
-            `${getTypedUnitLabel(step.quantity, unit)} ${isOpenEnded ? 'from then on' : 'for'}`,
-          )}
-          {!isOpenEnded && renderInput('dayCount', 'Days', parseCount(step.dayCount) === 1 ? 'day' : 'days')}
+          {renderInput('quantity', 'Quantity', getTypedUnitLabel(step.quantity, unit))}
+          <View style={styles.phrase}>
+            <Text variant="secondary" color="text" style={styles.unit}>
+              {isOpenEnded ? 'from then on' : 'for'}
+            </Text>
+            {!isOpenEnded && renderInput('dayCount', 'Days', parseCount(step.dayCount) === 1 ? 'day' : 'days')}
+          </View>
         </View>
         <FieldError message={errors.quantity} />
         <FieldError message={errors.dayCount && `Days: ${errors.dayCount}`} />
@@ -90,7 +95,7 @@ export function TaperStepRow(props: TaperStepRowProps): ReactElement {
 const DOT_SIZE = 14;
 const DOT_OFFSET = 17;
 
-const useStyles = createStyles(({ colors, fontScale }) => ({
+const useStyles = createStyles(({ colors, fontScale, isLargeText }) => ({
   step: { flexDirection: 'row', gap: SPACING.md },
   rail: { alignItems: 'center', paddingTop: DOT_OFFSET },
   dot: {
@@ -102,7 +107,7 @@ const useStyles = createStyles(({ colors, fontScale }) => ({
   },
   currentDot: { borderColor: colors.primary, backgroundColor: colors.primary },
   line: { flex: 1, width: 2, marginBottom: -DOT_OFFSET, backgroundColor: colors.border },
-  body: { flex: 1, paddingBottom: SPACING.xs },
+  body: { flex: 1, paddingBottom: isLargeText ? SPACING.lg : SPACING.xs },
   header: { flexDirection: 'row', alignItems: 'flex-start', marginRight: -SPACING.md },
   heading: {
     flex: 1,
