@@ -17,10 +17,10 @@ export function ProfileHeader({ picture, children }: { picture: ReactNode; child
 const useStyles = createStyles(({ isLargeText }) => ({
   header: {
     flexDirection: isLargeText ? 'column' : 'row',
-    alignItems: isLargeText ? 'flex-start' : 'center',
+    alignItems: 'flex-start',
     gap: SPACING.md,
     paddingHorizontal: SPACING.xs,
     paddingBottom: SPACING.xs,
   },
-  texts: { flexShrink: 1, maxWidth: '100%', gap: 2 },
+  texts: { flexShrink: 1, alignSelf: 'stretch', justifyContent: 'center', gap: 2 },
 }));
