@@ -63,7 +63,7 @@ function defineRefusal(name: string, text: string, editBytes: (bytes: Buffer) =>
 
 export const BACKUP_STATES: ScreenState[] = [
   defineState('settings-data', 'Erase all data', (page) => showText(page, 'Your data')),
-  defineState('backup-ready', 'Keep a copy off this phone', openBackup),
+  defineState('backup-ready', 'Keep a spare copy', openBackup),
   defineState(
     'backup-empty',
     'Nothing to back up yet',
@@ -92,7 +92,7 @@ export const BACKUP_STATES: ScreenState[] = [
   defineState('restore-start', 'Bring everything back', (page) => click(page, 'button', 'Restore')),
   defineState('restore-review', 'Backup from Jan 7, 2027', reviewBackup),
   defineState('restore-review-first-launch', /nothing will be lost/, reviewBackup, {}),
-  defineState('restore-confirmation', 'Replace everything on this phone?', async (page) => {
+  defineState('restore-confirmation', 'Replace your current data?', async (page) => {
     await reviewBackup(page);
     await click(page, 'button', 'Restore this backup');
   }),
@@ -111,7 +111,7 @@ export const BACKUP_STATES: ScreenState[] = [
     await confirmRestore(page);
   }),
   defineRefusal('restore-truncated', 'This backup is incomplete', (bytes) => bytes.subarray(0, 1000)),
-  defineRefusal('restore-foreign', 'This isn’t a backup from this app', (bytes) => bytes.fill('text')),
+  defineRefusal('restore-foreign', 'This file isn’t a backup', (bytes) => bytes.fill('text')),
   defineRefusal('restore-damaged', 'This backup is damaged', (bytes) => bytes.fill(0, 100, 110)),
   defineState('erase-confirmation', 'Erase all data?', (page) => click(page, 'button', 'Erase all data')),
   defineState('app-lock-no-passcode', 'Set a passcode first', (page) => click(page, 'switch', 'App lock'), {

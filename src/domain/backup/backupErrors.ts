@@ -13,8 +13,8 @@ export class BackupError extends UserFacingError {
 export function createForeignFileError(message: string): BackupError {
   return new BackupError(
     message,
-    'This isn’t a backup from this app',
-    'Look for a zip file whose name starts with “Medication-backup”.',
+    'This file isn’t a backup',
+    'Choose a backup that this app made. Its name starts with “Medication-backup”.',
   );
 }
 
@@ -22,7 +22,7 @@ export function createTruncatedFileError(message: string): BackupError {
   return new BackupError(
     message,
     'This backup is incomplete',
-    'The file was cut short, which can happen when a download or copy stops early. Copy it to this phone again.',
+    'The download or copy may have stopped early. Get the file again.',
   );
 }
 

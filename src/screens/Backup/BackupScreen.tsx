@@ -1,20 +1,22 @@
 import { useMutation } from '@tanstack/react-query';
 import Archive from 'lucide-react-native/icons/archive';
+import History from 'lucide-react-native/icons/history';
 import Share from 'lucide-react-native/icons/share';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactElement } from 'react';
-import { createBackup, shareBackup } from '../../actions/backup/createBackup';
+import { createBackup, shareBackup, type BackupFile } from '../../actions/backup/createBackup';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { Card, Divider } from '../../components/Card';
+import { Card, ListGroup } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
+import { IconTile } from '../../components/IconTile';
+import { ListRow } from '../../components/ListRow';
 import { LoadingState } from '../../components/LoadingState';
-import { StackScreen } from '../../components/Screen';
-import { Text } from '../../components/Text';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useEntryCounts } from '../../queries/useEntryCounts';
 import { useServices } from '../../services/ServicesContext';
+import { ActionScreen } from './ActionScreen';
 import { ContentsGrid } from './ContentsGrid';
 import { Introduction } from './Introduction';
 import { ProgressScreen } from './ProgressScreen';
@@ -29,20 +31,20 @@ export function BackupScreen({ navigation }: RootScreenProps<'Backup'>): ReactEl
   const lastBackupText = useLastBackupText();
   const { progress, track, cancel } = useProgress();
   const backup = useMutation({
-    async mutationFn() {
-      const file = await track((options) => createBackup(services, options));
+    async mutationFn(existingFile: BackupFile | null) {
+      const file = existingFile ?? (await track((options) => createBackup(services, options)));
       if (file !== null) await shareBackup(services, file);
       return file;
     },
   });
   const goBack = (): void => navigation.goBack();
-  const startBackup = (): void => backup.mutate();
+  const startBackup = (): void => backup.mutate(null);
 
-  function renderScreen(content: ReactElement, footer?: ReactElement): ReactElement {
+  function renderScreen(content: ReactElement, button?: ReactElement): ReactElement {
     return (
-      <StackScreen title={SCREEN_TITLE} onBack={goBack} footer={footer}>
+      <ActionScreen title={SCREEN_TITLE} onBack={goBack} button={button}>
         {content}
-      </StackScreen>
+      </ActionScreen>
     );
   }
 
@@ -67,7 +69,7 @@ export function BackupScreen({ navigation }: RootScreenProps<'Backup'>): ReactEl
         illustration="allDone"
         title="Backup made"
         text="Check that the file arrived where you sent it. It protects you only once it’s somewhere other than this phone."
-        secondaryAction={{ label: 'Share again', icon: Share, onPress: startBackup }}
+        secondaryAction={{ label: 'Share again', icon: Share, onPress: () => backup.mutate(backup.data) }}
       />,
       <Button label="Done" onPress={goBack} />,
     );
@@ -87,16 +89,15 @@ export function BackupScreen({ navigation }: RootScreenProps<'Backup'>): ReactEl
     <>
       <Introduction
         icon={Archive}
-        title="Keep a copy off this phone"
+        title="Keep a spare copy"
         text="If this phone is lost or replaced, one backup file brings everything back."
       />
       <Card>
         <ContentsGrid counts={countsQuery.data} />
-        <Divider />
-        <Text variant="secondary" align="center">
-          {lastBackupText}
-        </Text>
       </Card>
+      <ListGroup>
+        <ListRow leading={<IconTile icon={History} tone="neutral" />} title={lastBackupText} />
+      </ListGroup>
       <Banner
         kind="warning"
         icon={ShieldAlert}

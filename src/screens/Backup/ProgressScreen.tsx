@@ -37,7 +37,7 @@ export function ProgressScreen({ screenTitle, title, progress, onCancel }: Progr
           {title}
         </Text>
         <Text color="textSecondary" align="center">
-          Keep the app open until this finishes.
+          Keep the app open.
         </Text>
       </View>
     </StackScreen>

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { InspectedBackup } from '../../actions/backup/inspectBackup';
 import { Banner } from '../../components/Banner';
-import { Card, Divider } from '../../components/Card';
+import { Card } from '../../components/Card';
 import { PersonAvatar } from '../../components/PersonAvatar';
 import { Text } from '../../components/Text';
 import { useAnnouncement } from '../../components/useAnnouncement';
@@ -32,33 +32,30 @@ export function BackupReview({ backup: { archive, people }, currentCounts }: Bac
   return (
     <>
       <Introduction icon={ArchiveRestore} title={title} text={`Made at ${formatTime(time)}. The file is complete.`} />
-      <Card>
-        {people.length > 0 && (
-          <>
-            <View style={styles.people}>
-              {people.slice(0, MAX_LISTED_PERSON_COUNT).map((person) => (
-                <View key={person.id} style={styles.person}>
-                  <PersonAvatar person={person} size={28} />
-                  <Text weight="semibold" style={styles.name}>
-                    {person.name}
-                  </Text>
-                </View>
-              ))}
+      {people.length > 0 && (
+        <Card style={styles.people}>
+          {people.slice(0, MAX_LISTED_PERSON_COUNT).map((person) => (
+            <View key={person.id} style={styles.person}>
+              <PersonAvatar person={person} size={28} />
+              <Text weight="semibold" style={styles.name}>
+                {person.name}
+              </Text>
             </View>
-            <Divider />
-          </>
-        )}
+          ))}
+        </Card>
+      )}
+      <Card>
         <ContentsGrid counts={archive.manifest.counts} />
       </Card>
       {currentCounts.people > 0 ? (
         <Banner
           kind="warning"
-          title="This replaces what’s on this phone"
+          title="This replaces what’s in the app now"
           text={`${describeContents(currentCounts)} will be removed. Nothing is merged.`}
-          action={{ label: 'Back up this phone first', onPress: () => navigation.navigate('Backup') }}
+          action={{ label: 'Back it up first', onPress: () => navigation.navigate('Backup') }}
         />
       ) : (
-        <Banner text="This phone has no people or medications yet, so nothing will be lost." />
+        <Banner text="The app has no people or medications yet, so nothing will be lost." />
       )}
     </>
   );

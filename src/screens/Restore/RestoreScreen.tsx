@@ -5,7 +5,6 @@ import { Button } from '../../components/Button';
 import { useDialog } from '../../components/DialogProvider';
 import { ErrorState } from '../../components/ErrorState';
 import { LoadingState } from '../../components/LoadingState';
-import { StackScreen } from '../../components/Screen';
 import { useDateFormatter } from '../../components/useDateFormatter';
 import { BackupError } from '../../domain/backup/backupErrors';
 import type { EntryCounts } from '../../domain/backup/backupFormat';
@@ -14,6 +13,7 @@ import { toLocalDateTime } from '../../domain/time/instant';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useEntryCounts } from '../../queries/useEntryCounts';
 import { useSettings } from '../../queries/useSettings';
+import { ActionScreen } from '../Backup/ActionScreen';
 import { ProgressScreen } from '../Backup/ProgressScreen';
 import { useReminderPermissionPrompt } from '../reminders/useReminderPermissionPrompt';
 import { BackupReview } from './BackupReview';
@@ -31,12 +31,12 @@ export function RestoreScreen({ navigation }: RootScreenProps<'Restore'>): React
   const [isFirstLaunch] = useState(useSettings().disclaimerAcceptedAt === null);
 
   async function finishRestore({ archive: { manifest } }: InspectedBackup): Promise<void> {
-    // At first launch the navigator replaces this screen by itself.
-    if (!isFirstLaunch && navigation.isFocused()) navigation.popTo('Tabs', { screen: 'Today' });
+    // New tabs drop every selection of the replaced data. At first launch the navigator opens them by itself.
+    if (!isFirstLaunch && navigation.isFocused()) navigation.reset({ routes: [{ name: 'Tabs' }] });
     const { date, time } = toLocalDateTime(manifest.createdAt);
     await dialog.inform({
       title: 'Backup restored',
-      message: `It has nothing from after ${formatDate(date, 'withYear')} at ${formatTime(time)}. A dose taken since then isn’t logged here, and later changes to medications are missing.`,
+      message: `Anything logged or changed after ${formatDate(date, 'withYear')} at ${formatTime(time)} isn’t in it, so a dose that was already taken may show as due.`,
     });
     if (manifest.counts.medications > 0) await promptForPermissions();
   }
@@ -47,7 +47,7 @@ export function RestoreScreen({ navigation }: RootScreenProps<'Restore'>): React
     const isConfirmed =
       currentCounts.people === 0 ||
       (await dialog.confirm({
-        title: 'Replace everything on this phone?',
+        title: 'Replace your current data?',
         message: `${describeContents(currentCounts)} will be replaced by the backup. This can’t be undone.`,
         confirmLabel: 'Replace',
         isDestructive: true,
@@ -55,11 +55,11 @@ export function RestoreScreen({ navigation }: RootScreenProps<'Restore'>): React
     if (isConfirmed) restore(backup);
   }
 
-  function renderScreen(content: ReactElement, footer?: ReactElement): ReactElement {
+  function renderScreen(content: ReactElement, button?: ReactElement): ReactElement {
     return (
-      <StackScreen key={state.step} title={SCREEN_TITLE} onBack={() => navigation.goBack()} footer={footer}>
+      <ActionScreen key={state.step} title={SCREEN_TITLE} onBack={() => navigation.goBack()} button={button}>
         {content}
-      </StackScreen>
+      </ActionScreen>
     );
   }
 

@@ -9,9 +9,9 @@ import { ListRow } from '../../components/ListRow';
 import { Introduction } from '../Backup/Introduction';
 
 const STEPS = [
-  { icon: FolderOpen, title: 'Choose the file', text: 'Its name starts with “Medication-backup”.' },
+  { icon: FolderOpen, title: 'Choose the file', text: 'Look for “Medication-backup”.' },
   { icon: ListChecks, title: 'See what’s in it', text: 'Nothing changes until you confirm.' },
-  { icon: Smartphone, title: 'Restore', text: 'The backup replaces everything in this app.' },
+  { icon: Smartphone, title: 'Restore', text: 'It replaces everything in this app.' },
 ];
 
 export function RestoreSteps(): ReactElement {

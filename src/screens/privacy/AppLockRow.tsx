@@ -38,7 +38,7 @@ export function AppLockRow(): ReactElement {
       subtitle={
         isAppLockOn && !isAvailable
           ? 'Not locking, because this phone has no passcode'
-          : 'Ask for your face, fingerprint or passcode'
+          : 'Face, fingerprint or passcode'
       }
       value={isAppLockOn}
       onChange={(shouldLock) => {
