@@ -11,18 +11,26 @@ function getHighlightBounds(highlights: readonly Frame[]): Frame {
   return { left, top, width: right - left, height: bottom - top };
 }
 
+/** Returns where a span of `length` starts: around `center` but inside the photo, or around the photo if it is longer. */
+function getSpanStart(center: number, length: number, photoLength: number): number {
+  if (length >= photoLength) return (photoLength - length) / 2;
+  return Math.min(Math.max(0, center - length / 2), photoLength - length);
+}
+
 /**
- * Returns the region to show, in image pixels, with the given `aspectRatio`. It is centered on the highlights, or
- * contains the whole photo when there are none. It can extend past the photo's edges.
+ * Returns the region to show, in image pixels, with the given `aspectRatio`. It contains the highlights. Without
+ * highlights it is the largest region in the middle of the photo.
  */
 export function getViewport(photo: Pick<SourcePhoto, 'width' | 'height' | 'highlights'>, aspectRatio: number): Frame {
   const hasHighlights = photo.highlights.length > 0;
   const bounds = hasHighlights ? getHighlightBounds(photo.highlights) : { ...photo, left: 0, top: 0 };
-  const width = Math.max(bounds.width, bounds.height * aspectRatio) * (hasHighlights ? 1 + MARGIN_RATIO : 1);
+  const width = hasHighlights
+    ? Math.max(bounds.width, bounds.height * aspectRatio) * (1 + MARGIN_RATIO)
+    : Math.min(photo.width, photo.height * aspectRatio);
   const height = width / aspectRatio;
   return {
-    left: bounds.left + (bounds.width - width) / 2,
-    top: bounds.top + (bounds.height - height) / 2,
+    left: getSpanStart(bounds.left + bounds.width / 2, width, photo.width),
+    top: getSpanStart(bounds.top + bounds.height / 2, height, photo.height),
     width,
     height,
   };

@@ -15,8 +15,8 @@ import { SPACING } from '../../theme/layout';
 import { Footnote } from '../forms/Footnote';
 
 const ENTRY_METHODS = [
-  { routeName: 'LabelScan', icon: ScanText, title: 'Scan label', text: 'Take a photo of the pharmacy label.' },
-  { routeName: 'CatalogSearch', icon: Search, title: 'Search catalog', text: 'Find it by brand or generic name.' },
+  { routeName: 'LabelScan', icon: ScanText, title: 'Scan label', text: 'Fill it in from a photo.' },
+  { routeName: 'CatalogSearch', icon: Search, title: 'Search catalog', text: 'Look it up by name.' },
   { routeName: 'MedicationEdit', icon: Pencil, title: 'Enter manually', text: 'Type the details yourself.' },
 ] as const;
 

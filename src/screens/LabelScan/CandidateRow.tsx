@@ -23,24 +23,25 @@ export function CandidateRow({ candidate, isSelected, disabledReason, onChange }
   const { label, text, warning } = candidate;
   const detail = disabledReason ?? candidate.detail;
   return (
-    <CheckboxRow
-      label={label}
-      title={text}
-      subtitle={detail}
-      accessibilityLabel={[label, text, detail, warning].filter(Boolean).join(', ')}
-      value={isSelected}
-      isDisabled={disabledReason !== undefined}
-      onChange={onChange}
-    >
+    <View>
+      <CheckboxRow
+        label={label}
+        title={text}
+        subtitle={detail}
+        accessibilityLabel={[label, text, detail, warning].filter(Boolean).join(', ')}
+        value={isSelected}
+        isDisabled={disabledReason !== undefined}
+        onChange={onChange}
+      />
       {warning !== undefined && (
-        <View style={styles.warning}>
+        <View aria-hidden style={styles.warning}>
           <Icon icon={TriangleAlert} color="late" size={isLargeText ? 20 : 17} />
           <Text variant="secondary" color="late" style={styles.warningText}>
             {warning}
           </Text>
         </View>
       )}
-    </CheckboxRow>
+    </View>
   );
 }
 
@@ -48,10 +49,12 @@ const useStyles = createStyles(({ colors, isLargeText }) => ({
   warning: {
     flexDirection: isLargeText ? 'column' : 'row',
     gap: SPACING.sm,
-    marginTop: 6,
-    padding: SPACING.sm,
+    marginTop: -SPACING.xs,
+    marginBottom: SPACING.md,
+    marginHorizontal: isLargeText ? SPACING.sm : SPACING.lg,
+    padding: 10,
     borderRadius: RADIUS.small,
     backgroundColor: colors.lateSoft,
   },
-  warningText: { flexShrink: 1, marginTop: -1 },
+  warningText: { flexShrink: 1, marginTop: -2 },
 }));

@@ -20,14 +20,13 @@ function getPosition(frame: Frame, viewport: Frame): ImageStyle {
   };
 }
 
-/** Shows the part of `photo` that has its highlights, over a blurred copy that fills the remaining space. */
+/** Shows the part of `photo` that has its highlights. */
 export function LabelPhoto({ photo, aspectRatio }: { photo: SourcePhoto; aspectRatio: number }): ReactElement {
   const styles = useStyles();
   const source = { uri: useServices().files.getUri(photo.filePath) };
   const viewport = getViewport(photo, aspectRatio);
   return (
     <View aria-hidden style={[styles.viewport, { aspectRatio }]}>
-      <Image source={source} blurRadius={30} style={styles.backdrop} />
       <Image source={source} style={getPosition({ ...photo, left: 0, top: 0 }, viewport)} />
       {photo.highlights.map((frame, index) => (
         <View key={index} testID="label-highlight" style={getPosition(frame, viewport)}>
@@ -47,6 +46,14 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.track,
   },
-  backdrop: { position: 'absolute', inset: -60 },
-  highlight: { position: 'absolute', inset: -4, borderRadius: 5, borderWidth: 1.5, ...HIGHLIGHT_COLORS },
+  highlight: {
+    position: 'absolute',
+    top: -3,
+    right: -4,
+    bottom: -3,
+    left: -4,
+    borderRadius: 5,
+    borderWidth: 1.5,
+    ...HIGHLIGHT_COLORS,
+  },
 }));

@@ -21,7 +21,7 @@ export function DuplicateNotice({ personId, name }: { personId: string; name: st
     <Banner
       kind="warning"
       title={`${person.name} already has ${formatMedicationTitle(duplicate)}`}
-      text="If this is a refill, add it there instead. Adding it again lists its doses twice."
+      text="For a refill, update that one instead. Adding this lists both, each with its own doses."
     />
   );
 }

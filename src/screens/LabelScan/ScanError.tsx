@@ -18,7 +18,7 @@ const MESSAGES: Record<ScanProblem | 'cameraRefused', ErrorMessage> = {
   cameraRefused: {
     illustration: 'lock',
     title: 'The camera is off for this app',
-    text: 'To scan a label, allow the camera in your phone’s settings. The photo is read right here on your phone.',
+    text: 'To take a photo of the label, allow the camera in your phone’s settings.',
   },
   noText: {
     illustration: 'scan',
@@ -56,15 +56,14 @@ interface ScanErrorProps {
 
 export function ScanError({ reason, action, onChooseFromLibrary, onEnterManually }: ScanErrorProps): ReactElement {
   useAnnouncement(MESSAGES[reason].title);
-  const actions = (
+  const otherActions = (
     <>
-      <Button {...action} />
       <Button label="Choose from library" icon={Images} variant="tinted" onPress={onChooseFromLibrary} />
       <Button label="Enter manually" variant="quiet" onPress={onEnterManually} />
     </>
   );
   return (
-    <ScanLayout actions={actions}>
+    <ScanLayout primaryAction={<Button {...action} />} otherActions={otherActions}>
       <EmptyState {...MESSAGES[reason]} />
     </ScanLayout>
   );

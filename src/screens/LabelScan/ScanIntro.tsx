@@ -26,20 +26,20 @@ interface ScanIntroProps {
 
 export function ScanIntro({ openSource, onStart }: ScanIntroProps): ReactElement {
   const { isLargeText } = useTheme();
-  const actions = (
-    <>
-      <Button label="Take a photo" icon={Camera} isBusy={openSource === 'camera'} onPress={() => onStart('camera')} />
-      <Button
-        label="Choose from library"
-        icon={Images}
-        variant="tinted"
-        isBusy={openSource === 'library'}
-        onPress={() => onStart('library')}
-      />
-    </>
+  const cameraButton = (
+    <Button label="Take a photo" icon={Camera} isBusy={openSource === 'camera'} onPress={() => onStart('camera')} />
+  );
+  const libraryButton = (
+    <Button
+      label="Choose from library"
+      icon={Images}
+      variant="tinted"
+      isBusy={openSource === 'library'}
+      onPress={() => onStart('library')}
+    />
   );
   return (
-    <ScanLayout actions={actions}>
+    <ScanLayout primaryAction={cameraButton} otherActions={libraryButton}>
       <EmptyState illustration="scan" title="Take a photo of the label" text="It’s read right here on your phone." />
       <ListGroup>
         {TIPS.map(({ icon, text }) => (

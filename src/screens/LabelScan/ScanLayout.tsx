@@ -1,20 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { StackScreen } from '../../components/Screen';
-import { SPACING } from '../../theme/layout';
 import { useTheme } from '../../theme/theme';
 
-/** A step before the review. At large text sizes `actions` scroll with the content, which they would otherwise cover. */
-export function ScanLayout({ actions, children }: { actions?: ReactNode; children: ReactNode }): ReactElement {
+interface ScanLayoutProps {
+  primaryAction?: ReactNode;
+  /** At large text sizes these scroll with the content, which they would otherwise cover. */
+  otherActions?: ReactNode;
+  children: ReactNode;
+}
+
+/** The frame of each step before the review. */
+export function ScanLayout({ primaryAction, otherActions, children }: ScanLayoutProps): ReactElement {
   const navigation = useNavigation();
   const { isLargeText } = useTheme();
+  const footer = primaryAction !== undefined && (
+    <>
+      {primaryAction}
+      {!isLargeText && otherActions}
+    </>
+  );
   return (
-    <StackScreen title="Scan label" onBack={() => navigation.goBack()} footer={!isLargeText && actions}>
+    <StackScreen title="Scan label" onBack={() => navigation.goBack()} footer={footer}>
       {children}
-      {isLargeText && <View style={styles.actions}>{actions}</View>}
+      {isLargeText && otherActions}
     </StackScreen>
   );
 }
-
-const styles = StyleSheet.create({ actions: { gap: SPACING.sm } });
