@@ -1,6 +1,7 @@
 import { addDraft, addPhotoFile, addSmallHousehold } from '../../test/backupBuilders';
 import { createTestServices } from '../../test/createTestServices';
 import { removeStaleFiles } from './removeStaleFiles';
+import { writeScanDraft } from './scanDraft';
 
 let services;
 
@@ -27,6 +28,15 @@ it("keeps the draft's photos", async () => {
   await removeStaleFiles(services);
 
   expect(await services.files.listFiles('photos')).toEqual(getPaths([photo, pendingPhoto]));
+});
+
+it("keeps an open scan's photos", async () => {
+  const pendingPhoto = await addPhotoFile(services);
+  await writeScanDraft(services.files, { personId: 'person', source: 'camera', photos: [], pendingPhoto });
+
+  await removeStaleFiles(services);
+
+  expect(await services.files.listFiles('photos')).toEqual([pendingPhoto.filePath]);
 });
 
 it('keeps a photo that is added while it runs', async () => {

@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import { listPhotos } from '../database/photoRepository';
 import type { CoreServices } from '../services/services';
 import { listDraftPhotoPaths } from './medicationDraft';
+import { listScanPhotoPaths } from './scanDraft';
 
 const photoCleanupMutex = new Mutex();
 
@@ -11,7 +12,7 @@ export function suspendPhotoCleanup<Result>(operation: () => Promise<Result>): P
 }
 
 /**
- * Removes the exports of earlier runs, and the photos that neither a row nor the draft refers to. Call it at start.
+ * Removes the exports of earlier runs, and the photos that neither a row nor a draft refers to. Call it at start.
  * It leaves the libraries' caches alone, because the camera's pending result is there.
  */
 export async function removeStaleFiles({ database, files }: CoreServices): Promise<void> {
@@ -19,8 +20,8 @@ export async function removeStaleFiles({ database, files }: CoreServices): Promi
   const candidatePaths = (await Promise.all([files.listFiles('exports'), files.listFiles('photos')])).flat();
   if (candidatePaths.length === 0) return;
   await photoCleanupMutex.runExclusive(async () => {
-    // A save writes its rows before it deletes its draft, so reading in the opposite order misses no photo.
-    const usedPaths = new Set<string>(await listDraftPhotoPaths(files));
+    // A photo moves from the scan's draft to the editor's and then to a row, so reading in that order misses none.
+    const usedPaths = new Set<string>([...(await listScanPhotoPaths(files)), ...(await listDraftPhotoPaths(files))]);
     for (const { filePath } of await database.read(listPhotos)) usedPaths.add(filePath);
     await Promise.all(candidatePaths.filter((path) => !usedPaths.has(path)).map((path) => files.deleteFile(path)));
   });

@@ -11,6 +11,7 @@ import { acceptDisclaimer, addMedication, addPerson, parseLocalTime } from '../.
 import { createTestServices } from '../../../test/createTestServices';
 import { getSettings } from '../../database/settingsRepository';
 import { removeStaleFiles } from '../removeStaleFiles';
+import { writeScanDraft } from '../scanDraft';
 import { updateSettings } from '../updateSettings';
 
 let bytes;
@@ -38,9 +39,10 @@ describe('restoreBackup', () => {
     expect(await readAllData(services)).toEqual(data);
   });
 
-  it('deletes the replaced photos and the draft', async () => {
+  it('deletes the replaced photos and the drafts', async () => {
     const { photos } = await addSmallHousehold(services);
     await addDraft(services);
+    await writeScanDraft(services.files, { personId: 'person', source: 'camera', photos: [], pendingPhoto: null });
 
     await restoreBytes(services, bytes);
 

@@ -8,6 +8,7 @@ import type { SqlExecutor } from '../../services/sqlStorage';
 import { deleteMedicationDraft } from '../medicationDraft';
 import { deletePhotoFiles } from '../photoFiles';
 import { suspendPhotoCleanup } from '../removeStaleFiles';
+import { deleteScanDraft } from '../scanDraft';
 import { readCollection, type BackupArchive } from './backupArchive';
 import type { InspectedBackup } from './inspectBackup';
 import { createProgress, PHOTO_WORK_COUNT, type AdvanceProgress, type ProgressOptions } from './progress';
@@ -61,5 +62,6 @@ export async function restoreBackup(
   const advanceProgress = createProgress(backup.archive.manifest.counts, options);
   const oldPhotos = await suspendPhotoCleanup(() => replaceData(services, backup, advanceProgress));
   // The transaction has committed, so a failed deletion does not fail the restore.
-  await Promise.allSettled([deleteMedicationDraft(services.files), deletePhotoFiles(services.files, oldPhotos)]);
+  const { files } = services;
+  await Promise.allSettled([deleteMedicationDraft(files), deleteScanDraft(files), deletePhotoFiles(files, oldPhotos)]);
 }

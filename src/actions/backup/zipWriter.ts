@@ -1,5 +1,6 @@
 import { Zip, ZipDeflate } from 'fflate';
 import { checkLimit } from '../../domain/backup/limits';
+import { sumBy } from '../../domain/reminder/collections';
 import type { Instant } from '../../domain/time/instant';
 import type { FileWriter } from '../../services/fileStore';
 
@@ -13,7 +14,7 @@ export interface ZipWriter {
 const INPUT_CHUNK_BYTE_COUNT = 32_768;
 
 function concatenateChunks(chunks: readonly Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(chunks.reduce((byteCount, { length }) => byteCount + length, 0));
+  const bytes = new Uint8Array(sumBy(chunks, ({ length }) => length));
   let offset = 0;
   for (const chunk of chunks) {
     bytes.set(chunk, offset);
