@@ -27,7 +27,7 @@ function getEarliest(doses: readonly Dose[]): Dose | undefined {
   return [...doses].sort((first, second) => first.scheduledAt - second.scheduledAt)[0];
 }
 
-export interface BeyondHorizon {
+interface BeyondHorizon {
   /** The next dose of each slot that has none up to the horizon, in chronological order. */
   distantDoses: Dose[];
   /** The time of the first dose that neither a repeat nor one of `distantDoses` covers. */

@@ -29,7 +29,7 @@ const envelopeSchema = z.object({ version: z.literal(PAYLOAD_VERSION), content: 
 
 /** What a notification refers to. It holds no name, so hiding names leaves none in the system's store. */
 export type Payload = z.infer<typeof payloadSchema>;
-export type DosesPayload = Extract<Payload, { kind: 'doses' }>;
+type DosesPayload = Extract<Payload, { kind: 'doses' }>;
 type CheckPayload = Extract<Payload, { kind: 'check' }>;
 
 export function serializePayload(content: Payload): string {
