@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { MILLILITERS_PER_UNIT } from '../../src/domain/label/directions/units';
-import { countTimesPerDay, type ParsedDirections } from '../../src/domain/label/parsedDirections';
+import { countTimesPerDay, type DirectionsUnit, type ParsedDirections } from '../../src/domain/label/parsedDirections';
 
 export const directionsFieldsSchema = z.object({
   kind: z.enum(['scheduled', 'asNeeded', 'unsupported', 'variable']),
@@ -16,22 +16,32 @@ type DirectionsFields = z.infer<typeof directionsFieldsSchema>;
 const EMPTY_FIELDS = { doseQuantity: null, doseUnit: null, timesPerDay: null, intervalDays: null, durationDays: null };
 const DAYS_PER_MONTH = 30;
 
+/** The format has no name for a measure such as a scoop, so its count is reported as a bare count. */
+function toDoseUnit(unit: DirectionsUnit | null): string | null {
+  return unit === 'other' ? null : unit;
+}
+
 /** A schedule that the six fields cannot express has kind `variable`. */
 export function toDirectionsFields(directions: ParsedDirections): DirectionsFields {
   if (directions.kind === 'asNeeded') {
-    return { kind: 'asNeeded', ...EMPTY_FIELDS, doseQuantity: directions.quantity, doseUnit: directions.unit };
+    return {
+      kind: 'asNeeded',
+      ...EMPTY_FIELDS,
+      doseQuantity: directions.quantity,
+      doseUnit: toDoseUnit(directions.unit),
+    };
   }
   if (directions.kind !== 'scheduled') return { kind: 'unsupported', ...EMPTY_FIELDS };
 
   const { dosages, recurrence, end, unit } = directions;
   const [doseQuantity = null, ...otherQuantities] = new Set(dosages.map(({ quantity }) => quantity));
-  if (otherQuantities.length > 0 || recurrence.kind === 'taper' || recurrence.kind === 'weekdays') {
+  if (otherQuantities.length > 0 || (recurrence.kind !== 'interval' && recurrence.kind !== 'monthly')) {
     return { kind: 'variable', ...EMPTY_FIELDS };
   }
   return {
     kind: 'scheduled',
     doseQuantity,
-    doseUnit: unit,
+    doseUnit: toDoseUnit(unit),
     timesPerDay: dosages.reduce((sum, { timing }) => sum + countTimesPerDay(timing), 0),
     intervalDays: recurrence.kind === 'monthly' ? DAYS_PER_MONTH : recurrence.dayCount,
     durationDays: end.kind === 'days' ? end.dayCount : null,

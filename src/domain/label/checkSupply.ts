@@ -1,4 +1,5 @@
 import { canHideCount } from './detectCutOff';
+import { isPillUnit } from './directions/units';
 import type { DirectionsLine } from './fields/findDirections';
 import { listWords } from './labelLine';
 import { countTimesPerDay, type ParsedDirections, type ScheduledDirections } from './parsedDirections';
@@ -33,7 +34,7 @@ export function contradictsSupply(
 ): boolean {
   if (directions.kind !== 'scheduled' || dispensedQuantity === null) return false;
   const { unit, dosages, recurrence, end } = directions;
-  const isSolid = unit === 'tablet' || unit === 'capsule';
+  const isSolid = isPillUnit(unit);
   if (recurrence.kind !== 'interval') return isSolid && contradictsTaper(directions, dispensedQuantity);
 
   const quantityPerDay = dosages.reduce(

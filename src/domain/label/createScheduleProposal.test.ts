@@ -50,6 +50,7 @@ it.each([
   ['1 tab every other day', { kind: 'interval', intervalCount: 2, intervalUnit: 'day' }],
   ['1 tab weekly', { kind: 'interval', intervalCount: 1, intervalUnit: 'week' }],
   ['1 tab monthly', { kind: 'monthly', dayOfMonth: 10 }],
+  ['1 tab daily for 21 days then 7 days off', { kind: 'cycle', onDayCount: 21, offDayCount: 7 }],
   ['1 tab on Mondays', { kind: 'weekdays' }],
 ])('gives "%s" the pattern %j', (text, pattern) => {
   expect(propose(text).schedule.pattern).toEqual(pattern);
@@ -64,6 +65,10 @@ it('proposes an as-needed rule with no slots', () => {
     schedule: { pattern: { kind: 'asNeeded' }, slots: [], unit: 'puff' },
     asNeeded: { quantity: 2, maxDosesPer24Hours: null, minIntervalMinutes: 240 },
   });
+});
+
+it('ends an as-needed proposal after the stated duration', () => {
+  expect(propose('1 tab q6h prn for 5 days').schedule.end).toEqual({ kind: 'days', dayCount: 5 });
 });
 
 it('keeps a dose in milligrams in milligrams', () => {
@@ -89,6 +94,8 @@ it.each([
   ['an as-needed quantity over the maximum', '400 mg prn'],
   ['a count in a unit that the app lacks', '2 scoops daily'],
   ['a start that depends on an event', '1 drop daily starting 2 days before surgery'],
+  ['a course that follows an event', '1 tab daily for 3 days after surgery'],
+  ['a start on a named day', '1 tab daily starting Monday'],
   ['two doses at the same default time', '1 tab in the morning and at 8 am'],
   ['a frequency with no customary times', '1 drop 7 times a day'],
 ])('proposes nothing for %s', (_, text) => {

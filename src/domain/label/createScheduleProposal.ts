@@ -86,7 +86,7 @@ function proposeScheduled(directions: ScheduledDirections, options: ProposalOpti
 }
 
 function proposeAsNeeded(directions: AsNeededDirections, options: ProposalOptions): ScheduleProposal | null {
-  const { quantity, maxDosesPer24Hours, minIntervalMinutes } = directions;
+  const { quantity, maxDosesPer24Hours, minIntervalMinutes, end } = directions;
   const unit = resolveUnit(directions.unit, [quantity], options.fallbackUnit);
   if (unit === null) return null;
   return {
@@ -96,7 +96,7 @@ function proposeAsNeeded(directions: AsNeededDirections, options: ProposalOption
       unit,
       anchorDate: options.today,
       firstDoseTime: null,
-      end: { kind: 'none' },
+      end,
     },
     asNeeded: { quantity: quantity ?? 1, maxDosesPer24Hours, minIntervalMinutes },
     isDoseStated: quantity !== null,

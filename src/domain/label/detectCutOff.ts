@@ -1,4 +1,6 @@
 import { NUMBER_WORDS } from './directions/numbers';
+import { hasPhrase } from './directions/phrase';
+import { readPhrases } from './directions/readPhrases';
 import { UNITS_BY_WORD } from './directions/units';
 import type { DirectionsLine } from './fields/findDirections';
 import { listWords, type LabelLine } from './labelLine';
@@ -16,6 +18,8 @@ const REQUIRED_PREDECESSORS: Record<string, string[]> = {
   mouth: ['by', 'in', 'the', 'rinse', 'your', 'dry', 'per', 'into', 'to', 'of'],
   needed: ['as', 'if', 'when'],
   directed: ['as'],
+  taken: ['all', 'is', 'are', 'be', 'until'],
+  empty: ['an', 'on', 'until', 'is'],
   bedtime: ['at', 'before', 'and', 'every', 'to'],
   day: [
     '#',
@@ -44,16 +48,20 @@ const REQUIRED_PREDECESSORS: Record<string, string[]> = {
 
 /** Each word, with the words that must follow it. */
 const REQUIRED_SUCCESSORS: Record<string, RegExp> = {
-  by: /^(?:mouth|oral|inhalation|nebuliz|subcut|intra|topical|rectal|vaginal|nasal|injection|ophth|sub|your|doctor|physician|prescriber|md|the|#)/,
+  by: /^(?:mouth|oral|inhalation|nebuliz|subcut|intra|topical|rectal|vaginal|nasal|injection|ophth|sub|your|doctor|physician|prescriber|md|the)/,
   as: /^(?:needed|directed|instructed|prescribed|necessary|required|a|soon|long|tolerated)$/,
   every: /^(?:#|other|day|morning|evening|night|afternoon|week|month|hour|meal|[a-z]+day)$/,
   do: /^not$/,
   up: /^to$/,
+  the: /^(?!every|the|twice|once|at$)/,
+  exceed: /^(?:#|more|a)$/,
   at: /^(?!daily|for|as|every|with)/,
 };
 
 const SYMPTOM =
   /^(?:for )?(?:[a-z]+ )?(?:pain|nausea|cough|anxiety|spasm|fever|sleep|insomnia|itch|wheez|dizz|headache|congest|constip|diarrhea|vomit)/i;
+
+const LIMIT_WORD = /\b(?:max|maximum|mdd|exceed|more than)\b/i;
 
 const FREQUENCY_TEXT = /\b(?:needed|twice|times|daily|weekly|every|then|for \d{1,3} days)\b/i;
 
@@ -82,11 +90,22 @@ function isBreakUngrammatical(lastWord: string, nextWord: string): boolean {
   );
 }
 
+/** Returns true for words that end as "every 6 hour" does. */
+function lacksPluralEnding(words: readonly string[]): boolean {
+  const [count, noun = ''] = words.slice(-2);
+  return toPattern(count) === '#' && count !== '1' && count !== 'one' && /^(?:hour|day|time|week)$/.test(noun);
+}
+
+/** Returns true when `text` begins a limit on doses that cannot be read to its end. */
+function hasUnfinishedLimit(text: string): boolean {
+  return LIMIT_WORD.test(text) && !/week|month/i.test(text) && !hasPhrase(readPhrases(text), 'dailyLimit', 'duration');
+}
+
 function isLineCut(line: DirectionsLine, nextLine: DirectionsLine | undefined): boolean {
   const words = listWords(line.text);
   const [firstWord = '', lastWord = ''] = [words[0], words.at(-1)];
   if (/^[a-z]/.test(firstWord) && isWordSuffix(firstWord)) return true;
-  if (/[a-z]$/i.test(line.text) && isWordPrefix(lastWord)) return true;
+  if (/[a-z]$/i.test(line.text) && (isWordPrefix(lastWord) || lacksPluralEnding(words))) return true;
   if (/(?:\d[./-]|[(,-])$/.test(line.text) && (!nextLine || /\d[./]$/.test(line.text)) && words.at(-2) !== 'day')
     return true;
   if (!nextLine) return !line.text.endsWith('.') && (CONNECTING_WORDS.has(lastWord) || toPattern(lastWord) === '#');
@@ -136,7 +155,7 @@ export function endsInsideLabelWord(text: string): boolean {
  */
 export function areDirectionsCutOff(lines: readonly DirectionsLine[], cutLines: readonly LabelLine[]): boolean {
   const text = lines.map((line) => line.text).join(' ');
-  if (text.split('(').length !== text.split(')').length) return true;
+  if (text.split('(').length !== text.split(')').length || hasUnfinishedLimit(text)) return true;
   const visibleWidth = Math.min(...cutLines.map((line) => line.text.length)) - WIDTH_MARGIN;
   return lines.some((line, index) => {
     const nextLine = lines[index + 1];

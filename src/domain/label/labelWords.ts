@@ -4,7 +4,7 @@ import { createWordSet } from './spelling';
 
 /** Abbreviations and typos that are also the beginning of a word. At the end of a line they are taken as cut. */
 const AMBIGUOUS_WORDS = createWordSet(
-  'd h q u w x mo mon min tue wed thu fri sat sun sub ad od inh inj app appl eve hal need',
+  'd h q u w x mo mon min tue wed thu fri sat sun sub ad od inh inj app appl eve ever hal need',
 );
 const COMPLETE_WORDS = [...KNOWN_WORDS].filter((word) => word.length > 2 && !AMBIGUOUS_WORDS.has(word));
 

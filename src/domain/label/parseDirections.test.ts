@@ -30,6 +30,10 @@ describe('the dose', () => {
     ['inject 12 units (0.12 mL) daily', 12, 'unit'],
     ['mix 17 g in 8 oz of water and drink daily', 17, 'g'],
     ['take 1,000 mg daily', 1000, 'mg'],
+    ['spray twice in each nostril daily', 2, 'spray'],
+    ['two 5 mL spoonfuls daily', 10, 'mL'],
+    ['1 cap daily max 1/day', 1, 'capsule'],
+    ['apply a 1/2 inch ribbon nightly', null, null],
     ['2 po daily', 2, null],
     ['rub a thin layer on the elbows daily', null, null],
   ])('reads "%s" as %s %s', (text, quantity, unit) => {
@@ -71,6 +75,7 @@ describe('times of day', () => {
     ['1 tab with morning and evening meals', ['breakfast', 'dinner']],
     ['1 tab ac and hs', ['breakfast', 'lunch', 'dinner', 'bedtime']],
     ['1 tab at 7:30 a.m. and 12 p.m.', ['07:30', '12:00']],
+    ['1 tab at 0700 and 1900', ['07:00', '19:00']],
     ['1 tab daily at 20:30', ['20:30']],
     ['1 patch every morning, remove at bedtime', ['morning']],
   ])('reads "%s" as %j', (text, times) => {
@@ -98,6 +103,14 @@ describe('the days with doses', () => {
     ['1 mL every other week', 14],
   ])('reads "%s" as every %s days', (text, dayCount) => {
     expect(parseDirections(text).recurrence).toEqual({ kind: 'interval', dayCount });
+  });
+
+  it.each([
+    '1 tab daily for 21 days then 7 days off',
+    '1 tab daily, 3 weeks on, 1 week off',
+    '1 tab daily for 21 days, then stop for 7 days and repeat',
+  ])('reads "%s" as a cycle', (text) => {
+    expect(parseDirections(text).recurrence).toEqual({ kind: 'cycle', onDayCount: 21, offDayCount: 7 });
   });
 
   it('reads a monthly dose', () => {
@@ -132,6 +145,10 @@ describe('the course', () => {
     ['1 cap daily for two weeks', { kind: 'days', dayCount: 14 }],
     ['1 cap daily for 3 months', { kind: 'days', dayCount: 90 }],
     ['1 cap every 12 hours for 6 doses', { kind: 'doses', doseCount: 6 }],
+    ['2 sprays bid. Do not use for more than 3 days', { kind: 'days', dayCount: 3 }],
+    ['1 cap q6h prn pain for up to 5 days', { kind: 'days', dayCount: 5 }],
+    ['1 cap prn if no stool for 3 days', { kind: 'none' }],
+    ['1 cap prn for 2 days a week', { kind: 'none' }],
     ['1 cap daily until gone', { kind: 'none' }],
     ['1 cap daily, 90 day supply', { kind: 'none' }],
   ])('ends "%s" with %j', (text, end) => {
@@ -166,6 +183,10 @@ describe('as-needed directions', () => {
     ['1 to 2 tabs as needed, max 8 tabs/day', 1, 4, null],
     ['1 tab as needed, no more than 3000 mg per day', 1, null, null],
     ['1 tab at onset of migraine, may repeat in 2 hours if needed, max 2 doses per day', 1, 2, null],
+    ['1 tab q4h prn, max 4 per day', 1, 4, 240],
+    ['1 tab q4h prn avoid alcohol no more than 3 per day', 1, 3, 240],
+    ['1 tab q4h prn, mdd 20', 1, null, 240],
+    ['1 tab up to every 6 hours as needed', 1, null, 360],
     ['rub on the knee as needed', null, null, null],
   ])('reads "%s"', (text, quantity, maxDosesPer24Hours, minIntervalMinutes) => {
     expect(parseDirections(text)).toMatchObject({ kind: 'asNeeded', quantity, maxDosesPer24Hours, minIntervalMinutes });
@@ -184,6 +205,14 @@ describe('text that cannot change the schedule', () => {
     '1 tab twice daily. Max daily dose: 2 tablets. Refills: 3',
     '1 tab twice daily along with 10 mg tablet for a total of 30 mg',
     '1 tab twice daily for vitamin D deficiency. Avoid sun.',
+    '1 tab twice daily, discard 30 days after opening',
+    '1 tab twice daily no further refills until seen in 3 months',
+    '1 tab twice daily, refill as needed',
+    '1 tab twice daily, crush if needed',
+    '1 tab twice daily, stop atenolol',
+    '1 tab twice daily for 7 days, 14 tablets',
+    '1 tab twice daily to equal 40 mg per day',
+    '1 tab twice daily to prevent gout flares',
     '1 tab ER 12 hr twice daily or as directed',
   ])('is ignored in "%s"', (text) => {
     expect(parseDailySchedule(text)).toEqual({ kind: 'scheduled', quantity: 1, unit: 'tablet', timesPerDay: 2 });
@@ -197,13 +226,39 @@ describe.each([
   ['unstated days', ['1 tab twice a week', '1 tab biweekly', '1 tab daily on workdays', '1 tab daily in winter']],
   ['a condition', ['1 tab daily if ankles swell', '1 tab daily, hold if pulse is low', '1 tab q4h while awake']],
   ['doses at unstated times', ['1 puff daily and before exercise', '1 cap daily and with each snack']],
-  ['a negation', ['do not take 1 tab daily', 'stop taking 1 tab daily', '1 tab daily. Do not take on Sunday']],
+  [
+    'a negation',
+    [
+      'do not take 1 tab daily',
+      'avoid taking 2 tabs daily',
+      'stop taking 1 tab daily',
+      '1 tab daily. Do not take on Sunday',
+    ],
+  ],
   ['a contradiction', ['1 tab daily every week', '1 tab twice daily q6h', '1 teaspoon (10 mL) daily']],
   ['an ambiguous quantity', ['11/2 tabs daily', 'take 2 5 mg daily', '2 tabs daily, morning and evening']],
   ['a variable dose', ['5 units with meals plus sliding scale', '10 mg/kg daily', '2 tabs daily in divided doses']],
   ['a missing number', ['1 tab times daily', '1 tab every hours', '1 tab daily for days', 'take tablets daily']],
   ['an unfinished phrase', ['1 tab daily for 10', '1 tab daily as', '1 tab daily as nee', '1 tab daily at 8']],
   ['a garbled frequency', ['1 tab by mouth twoce daily', '1 tab by mouth dos veces daily']],
+  ['a garbled number', ['inject 2S units daily', 'take 05 mL daily', 'take 12 tablet daily']],
+  ['an ambiguous unit', ['take 1 tbs daily']],
+  ['an upper bound only', ['at most 2 tabs daily', '1 tab up to every 6 hours', 'up to 4 tabs as needed']],
+  ['an implied need', ['1 tab daily in case of swelling', '1 tab q6h on demand', '1 tab q6h for breakthrough pain']],
+  ['an uncounted frequency', ['2 tabs daily 12 hours apart', '1 tab between meals', '1 tab before and after lunch']],
+  ['a weekday as a bound', ['1 tab daily through Friday', '1 tab daily with the exception of Sunday']],
+  ['an order that has ended', ['was taking 1 tab daily', '1 tab daily - stopped', '1 tab daily, do not take']],
+  ['an unstated change', ['1 tab daily, weaning slowly', '10 units with meals and correction factor']],
+  [
+    'a condition after a note',
+    ['1 tab bid may cause drowsiness use only when in pain', '1 tab daily dx edema if severe'],
+  ],
+  [
+    'a schedule after a note',
+    ['1 tab with breakfast dx RA once per week', '1 tab at noon do not crush and 1 with dinner'],
+  ],
+  ['a change after a note', ['1 tab daily avoid alcohol 3 weeks on 1 week off', '1 tab daily needs labs wean off']],
+  ['a cycle of weekly doses', ['1 patch weekly for 3 weeks then 1 week off']],
   ['a frequency of something else', ['Take 1 tab. Check blood pressure twice daily.']],
   [
     'an incomplete taper',

@@ -157,6 +157,12 @@ describe('the directions', () => {
     });
   });
 
+  it('keep a range that shares its line with another panel', () => {
+    const directions = ['Inhale two puffs every', 'RPH: A. Roy 4-6 hours as needed'];
+
+    expect(parseWith({ directions }).directions.value).toBe('Inhale two puffs every 4-6 hours as needed');
+  });
+
   it('end where the medication is printed below them', () => {
     const label = parseTexts(['Rx 5566778', 'TAKE 1 TABLET AT BEDTIME', 'MONTELUKAST', '10 MG TABLET']);
 
@@ -169,6 +175,8 @@ describe('a cut-off label', () => {
     ['a partial word', { directions: ['TAKE 1 TABLET BY MOU', 'DAILY'], quantity: 'QTY 30' }],
     ['a lost count', { directions: ['TAKE 1 TABLET BY MOUTH', 'TIMES DAILY AS NEEDED'] }],
     ['a lost digit', { directions: ['TAKE 5 ML DAILY FOR 1', 'DAYS'] }],
+    ['a lost plural ending', { directions: ['TAKE 1 TABLET EVERY 12 HOUR', 'WITH FOOD'] }],
+    ['a partial limit', { directions: ['TAKE 1 TABLET AS NEEDED.', 'DO NOT EXCEED 5 TABLETS IN 2', 'HOURS'] }],
     ['a dangling preposition', { directions: ['TAKE 1 TABLET BY', 'TWICE DAILY'] }],
     ['a lost start of a line', { directions: ['TAKE 1 TABLET BY', 'OUTH TWICE DAILY'] }],
     ['a break where "as needed" would stand', { directions: ['TAKE 1 TABLET EVERY 6 HOURS', 'FOR PAIN'] }],

@@ -27,6 +27,7 @@ export type Recurrence =
   | { kind: 'interval'; dayCount: number }
   | { kind: 'weekdays' }
   | { kind: 'monthly' }
+  | { kind: 'cycle'; onDayCount: number; offDayCount: number }
   | { kind: 'taper'; steps: TaperStep[] };
 
 export type StatedEnd = Exclude<CourseEnd, { kind: 'date' }>;
@@ -49,6 +50,7 @@ export interface AsNeededDirections {
   unit: DirectionsUnit | null;
   maxDosesPer24Hours: number | null;
   minIntervalMinutes: number | null;
+  end: StatedEnd;
 }
 
 export type ParsedDirections = ScheduledDirections | AsNeededDirections | { kind: 'unsupported' } | TextTooLong;

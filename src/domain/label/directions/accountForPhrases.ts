@@ -14,7 +14,7 @@ const MIN_REMARK_WORD_LENGTH = 4;
 const PREPARATION_WORDS = createWordSet('shake rinse wash spit expectorate prime brush clean');
 /** Schedule words that are harmless in an auxiliary instruction, as in "prime before first use". */
 const ADVICE_WORDS = createWordSet('first next while during off reduce decrease other more can may up split');
-const CALL_WORDS = createWordSet('call contact notify report see');
+const GENERIC_NAME = /^[a-z]{3,}(?:pril|sartan|statin|olol|azole|ine|ide|one|pam|pram|in)$/;
 
 function getText(phrase: Phrase | undefined): string {
   return phrase && 'text' in phrase ? phrase.text : '';
@@ -41,10 +41,12 @@ function getNextContext(context: Context, phrase: Phrase, earlierPhrases: readon
   return isSchedulePhrase(phrase) || phrase.kind === 'route' ? 'instruction' : context;
 }
 
-function isBlockerHarmless(text: string, context: Context, earlierPhrases: readonly Phrase[]): boolean {
-  if (context !== 'advice' && context !== 'negation') return false;
-  const opener = earlierPhrases.filter(({ kind }) => kind === 'advice' || kind === 'negation').at(-1);
-  return ADVICE_WORDS.has(text) || (text === 'if' && CALL_WORDS.has(getText(opener)));
+function isBlockerHarmless(text: string, context: Context): boolean {
+  return (context === 'advice' || context === 'negation') && ADVICE_WORDS.has(text);
+}
+
+function stopsAnotherMedication(text: string, next: Phrase | undefined): boolean {
+  return (text === 'stop' || text === 'discontinue') && next?.kind === 'unknown' && GENERIC_NAME.test(next.text);
 }
 
 function isAccountedFor(phrase: Phrase, context: Context, earlierPhrases: readonly Phrase[], next?: Phrase): boolean {
@@ -52,7 +54,10 @@ function isAccountedFor(phrase: Phrase, context: Context, earlierPhrases: readon
   const isInSchedule = context === 'instruction' || context === 'description';
   switch (phrase.kind) {
     case 'blocker':
-      return isBlockerHarmless(phrase.text, context, earlierPhrases);
+      return (
+        isBlockerHarmless(phrase.text, context) ||
+        (hasFrequency(earlierPhrases) && stopsAnotherMedication(phrase.text, next))
+      );
     case 'number':
       return !next && Number(phrase.text) >= MIN_DISPENSED_QUANTITY && previous?.kind !== 'preposition';
     case 'unknown':

@@ -1,5 +1,5 @@
 import { hasPhrase, isSchedulePhrase, type Dose, type Phrase } from './phrase';
-import { isStrengthUnit, MILLILITERS_PER_UNIT } from './units';
+import { isStrengthUnit, isTooManyPills, MILLILITERS_PER_UNIT } from './units';
 
 /** One dose and the phrases that follow it, up to the next dose or "then". */
 export interface Clause {
@@ -22,12 +22,13 @@ function mergeDoses(first: Dose, second: Dose): Dose | null {
   return firstSize * first.amount.min === secondSize * second.amount.min ? first : null;
 }
 
-/** Returns true for a clause that only restates the dose or its strength, as in "1 tablet daily (20 mg total)". */
+/** Returns true for a clause that only gives the dose again, its strength or the dispensed quantity. */
 function isRestatement({ dose, phrases, followsThen }: Clause, previous: Clause | undefined): boolean {
   if (!dose || !previous?.dose || followsThen || phrases.some(isSchedulePhrase)) return false;
   const isAddition = previous.phrases.slice(-2).some(({ kind }) => kind === 'and');
   const isSameDose = dose.unit === previous.dose.unit && dose.amount.min === previous.dose.amount.min;
-  return !isAddition && (isSameDose || (isStrengthUnit(dose.unit) && !isStrengthUnit(previous.dose.unit)));
+  const isStrength = isStrengthUnit(dose.unit) && !isStrengthUnit(previous.dose.unit);
+  return !isAddition && (isSameDose || isStrength || isTooManyPills(dose));
 }
 
 /** Returns null when two adjacent amounts conflict. */

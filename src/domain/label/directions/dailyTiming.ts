@@ -1,9 +1,9 @@
+import { minutesInDay } from 'date-fns/constants';
 import type { DailyTiming, DoseTime } from '../parsedDirections';
 import { isRefinedBy, listDoseTimes } from './doseTimes';
 import { filterPhrases, hasPhrase, type Phrase } from './phrase';
 
 const MEALS: DoseTime[] = ['breakfast', 'lunch', 'dinner'];
-const MINUTES_PER_DAY = 24 * 60;
 const MAX_TIMES_PER_DAY = 24;
 
 /** Returns each stated number of doses a day. A range is NaN. */
@@ -13,7 +13,7 @@ function listStatedCounts(phrases: readonly Phrase[]): number[] {
     if (phrase.kind !== 'minuteInterval') return [];
     const { min, max } = phrase.minutes;
     if (min !== max) return [NaN];
-    return [min > 0 && min % MINUTES_PER_DAY === 0 ? 1 : MINUTES_PER_DAY / min];
+    return [min > 0 && min % minutesInDay === 0 ? 1 : minutesInDay / min];
   });
   return [...new Set(counts)];
 }
@@ -52,5 +52,6 @@ export function resolveDailyTiming(phrases: readonly Phrase[], hasRecurrence: bo
   if (hasPhrase(phrases, 'meals') && (count === 3 || (count === undefined && !hasRecurrence))) {
     return { kind: 'times', times: MEALS };
   }
-  return count === undefined && !hasRecurrence ? null : { kind: 'count', timesPerDay: count ?? 1 };
+  if (count === undefined && (!hasRecurrence || hasPhrase(phrases, 'spacing'))) return null;
+  return { kind: 'count', timesPerDay: count ?? 1 };
 }

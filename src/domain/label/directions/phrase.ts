@@ -30,6 +30,7 @@ type SchedulePhrase =
   | { kind: 'doseCount'; count: number }
   /** Numbered days of a course, as in "days 2 to 5". */
   | { kind: 'courseDays'; days: Range }
+  | { kind: 'cycle'; onDayCount: number; offDayCount: number }
   | { kind: 'start'; dayOffset: number | null }
   | { kind: 'asNeeded' }
   | { kind: 'then' };
@@ -56,6 +57,8 @@ type MarkerKind =
   /** A span shorter than a day, as in "for 12 hours". */
   | 'shortSpan'
   | 'whileAwake'
+  /** Hours between doses, which imply more than one a day, as in "12 hours apart". */
+  | 'spacing'
   /** Accompanies a "daily" that has no count, after which an amount may be the day's total. */
   | 'perDay'
   | 'number'

@@ -1,15 +1,27 @@
 import { isWithinEditDistance } from '../spelling';
 import { AUXILIARY_RULES } from './auxiliaryRules';
+import { COURSE_RULES, DURATION_LIMIT_RULE } from './courseRules';
 import { DOSE_RULES, LIMIT_RULES } from './doseRules';
-import { COURSE_RULES, FREQUENCY_RULES } from './frequencyRules';
+import { FREQUENCY_RULES } from './frequencyRules';
+import { NOTE_RULES } from './noteRules';
 import { hasPhrase, parseRange, RANGE, type Phrase } from './phrase';
 import { TIME_RULES } from './timeRules';
 import { isKnownWord, tokenize } from './tokenize';
-import { ADVICE_OPENERS, EVENT_WORDS, PREPOSITIONS, SCHEDULE_WORDS, VERBS } from './vocabulary';
+import { ADVICE_OPENERS, EVENT_WORDS, PREPOSITIONS, SCHEDULE_WORD_FORM, SCHEDULE_WORDS, VERBS } from './vocabulary';
 
 /** The first rule that matches wins. */
-const RULES = [...LIMIT_RULES, ...AUXILIARY_RULES, ...COURSE_RULES, ...FREQUENCY_RULES, ...TIME_RULES, ...DOSE_RULES];
+const RULES = [
+  DURATION_LIMIT_RULE,
+  ...LIMIT_RULES,
+  ...NOTE_RULES,
+  ...AUXILIARY_RULES,
+  ...COURSE_RULES,
+  ...FREQUENCY_RULES,
+  ...TIME_RULES,
+  ...DOSE_RULES,
+];
 const BARE_NUMBER = new RegExp(`^${RANGE}$`);
+const WHOLE_SCHEDULE_WORD_FORM = new RegExp(`^(?:${SCHEDULE_WORD_FORM})$`);
 const GUARDED_WORDS = [
   ...'twice three daily night dinner lunch prn'.split(' '),
   ...[...SCHEDULE_WORDS].filter((word) => word.length > 4),
@@ -18,7 +30,7 @@ const GUARDED_WORDS = [
 /** A garbled, cut or unlisted schedule word must not pass as part of an indication. */
 function resemblesScheduleWord(word: string): boolean {
   return (
-    /day|night|week|month|hour|twice/.test(word) ||
+    WHOLE_SCHEDULE_WORD_FORM.test(word) ||
     GUARDED_WORDS.some((guardedWord) => guardedWord.startsWith(word) || isWithinEditDistance(word, guardedWord, 1))
   );
 }

@@ -1,9 +1,10 @@
 import type { AsNeededDirections } from '../parsedDirections';
 import { createWordSet } from '../spelling';
 import { areAllPhrasesAccountedFor } from './accountForPhrases';
-import { getMaxDoseCount, getMinIntervalMinutes } from './asNeededLimits';
+import { getAsNeededEnd, getMaxDoseCount, getMinIntervalMinutes } from './asNeededLimits';
 import { splitClauses, type Clause } from './clauses';
 import { hasFrequency, hasPhrase, isSchedulePhrase, type Phrase } from './phrase';
+import { isTooManyPills } from './units';
 
 /** Words that say when a dose is needed. In as-needed directions they add no scheduled dose. */
 const CONDITION_WORDS = createWordSet(
@@ -14,6 +15,10 @@ const REGIMEN_CHANGE_WORDS = createWordSet('increase decrease taper sliding exce
 
 function hasWord(phrases: readonly Phrase[], words: ReadonlySet<string>): boolean {
   return phrases.some((phrase) => 'text' in phrase && words.has(phrase.text));
+}
+
+function isCondition(phrase: Phrase): boolean {
+  return hasWord([phrase], CONDITION_WORDS) || (phrase.kind === 'blocker' && phrase.text.endsWith('stool'));
 }
 
 /** Returns true when "as needed" adds to other doses: "twice daily and as needed", "now. Repeat if needed". */
@@ -34,7 +39,7 @@ function isLeadUnderstood(leadingPhrases: readonly Phrase[]): boolean {
   const repeatIndex = leadingPhrases.findIndex((phrase) => phrase.kind === 'blocker' && phrase.text === 'repeat');
   const instruction = leadingPhrases
     .slice(0, repeatIndex === -1 ? undefined : repeatIndex)
-    .map((phrase): Phrase => (hasWord([phrase], CONDITION_WORDS) ? { kind: 'preposition', text: '' } : phrase));
+    .map((phrase): Phrase => (isCondition(phrase) ? { kind: 'preposition', text: '' } : phrase));
   return (
     !hasPhrase(leadingPhrases, 'then') &&
     !isAddedToSchedule(leadingPhrases) &&
@@ -44,11 +49,13 @@ function isLeadUnderstood(leadingPhrases: readonly Phrase[]): boolean {
 
 /** Returns true when the text after "as needed" starts another regimen, as in "and every night". */
 function hasSecondRegimen(trailingPhrases: readonly Phrase[]): boolean {
+  // In "if needed in the morning and at bedtime", both times are as needed.
+  const isTimeList = trailingPhrases[1]?.kind === 'time' && !hasPhrase(trailingPhrases, 'dayInterval');
   return (
     hasWord(trailingPhrases, REGIMEN_CHANGE_WORDS) ||
     hasPhrase(trailingPhrases.filter(isSchedulePhrase).slice(0, -1), 'then') ||
     trailingPhrases.some(
-      ({ kind }, index) => kind === 'and' && hasFrequency(trailingPhrases.slice(index + 1, index + 2)),
+      ({ kind }, index) => kind === 'and' && !isTimeList && hasFrequency(trailingPhrases.slice(index + 1, index + 2)),
     )
   );
 }
@@ -71,12 +78,13 @@ export function resolveAsNeeded(phrases: readonly Phrase[]): AsNeededDirections 
   const isDoseTrailing = phrases.findIndex(({ kind }) => kind === 'dose') > asNeededIndex;
   // An amount after "as needed" is the dose only if nothing before it could make it a limit.
   if (isDoseTrailing && hasPhrase(phrases, 'blocker', 'negation')) return null;
-  if (dose !== null && (dose.amount.min <= 0 || dose.amount.min > dose.amount.max)) return null;
+  if (dose !== null && (dose.amount.min <= 0 || dose.amount.min > dose.amount.max || isTooManyPills(dose))) return null;
   return {
     kind: 'asNeeded',
     quantity: dose?.amount.min ?? null,
     unit: dose?.unit ?? null,
     maxDosesPer24Hours: getMaxDoseCount(phrases, dose),
     minIntervalMinutes: getMinIntervalMinutes(phrases),
+    end: getAsNeededEnd(phrases),
   };
 }

@@ -3,11 +3,16 @@ import { countTimesPerDay, type DailyTiming, type Dosage, type Recurrence } from
 import type { Clause } from './clauses';
 import { resolveDailyTiming } from './dailyTiming';
 import { filterPhrases, hasPhrase, type Dose, type Phrase } from './phrase';
+import { isTooManyPills } from './units';
 
 const MAX_INTERVAL_DAY_COUNT = 365;
 
 export interface ResolvedClause extends Dosage {
   recurrence: Recurrence;
+}
+
+function isValidDayCount(dayCount: number): boolean {
+  return Number.isInteger(dayCount) && dayCount >= 1 && dayCount <= MAX_INTERVAL_DAY_COUNT;
 }
 
 function listDayIntervals(phrases: readonly Phrase[]): number[] {
@@ -19,7 +24,15 @@ function listDayIntervals(phrases: readonly Phrase[]): number[] {
   return [...new Set(dayCounts)];
 }
 
+function resolveCycle(phrases: readonly Phrase[]): Recurrence | null {
+  const [cycle, ...otherCycles] = filterPhrases(phrases, 'cycle');
+  if (!cycle || otherCycles.length > 0 || hasPhrase(phrases, 'weekdays', 'monthly', 'duration')) return null;
+  const isValid = [cycle.onDayCount, cycle.offDayCount].every(isValidDayCount);
+  return isValid && listDayIntervals(phrases).every((dayCount) => dayCount === 1) ? cycle : null;
+}
+
 function resolveRecurrence(phrases: readonly Phrase[], weekdayMask: WeekdayMask | null): Recurrence | null {
+  if (hasPhrase(phrases, 'cycle')) return resolveCycle(phrases);
   const dayCounts = listDayIntervals(phrases);
   const weekdayCount = weekdayMask === null ? 1 : listWeekdays(weekdayMask, 0).length;
   if (filterPhrases(phrases, 'timesPerWeek').some(({ count }) => count !== weekdayCount)) return null;
@@ -28,8 +41,7 @@ function resolveRecurrence(phrases: readonly Phrase[], weekdayMask: WeekdayMask 
     return weekdayMask !== 0 && dayCounts.every((count) => count === 1 || count === 7) ? { kind: 'weekdays' } : null;
   }
   const [dayCount = 1, ...otherDayCounts] = dayCounts;
-  const isValid = Number.isInteger(dayCount) && dayCount >= 1 && dayCount <= MAX_INTERVAL_DAY_COUNT;
-  return isValid && otherDayCounts.length === 0 ? { kind: 'interval', dayCount } : null;
+  return isValidDayCount(dayCount) && otherDayCounts.length === 0 ? { kind: 'interval', dayCount } : null;
 }
 
 /** "2 tablets daily, morning and evening" may mean 2 at each time or 2 in all. */
@@ -47,7 +59,7 @@ export function getNamedWeekdays(phrases: readonly Phrase[]): WeekdayMask | null
 
 /** `otherWeekdayMask` is what "all other days" refers to, or null when no weekday is named. */
 export function resolveClause({ dose, phrases }: Clause, otherWeekdayMask: WeekdayMask | null): ResolvedClause | null {
-  if (dose && (dose.amount.min !== dose.amount.max || dose.amount.min <= 0)) return null;
+  if (dose && (dose.amount.min !== dose.amount.max || dose.amount.min <= 0 || isTooManyPills(dose))) return null;
   const isOtherWeekdays = hasPhrase(phrases, 'otherWeekdays');
   const weekdayMask = isOtherWeekdays ? (otherWeekdayMask ?? 0) : getNamedWeekdays(phrases);
   const hasRecurrence = weekdayMask !== null || listDayIntervals(phrases).length > 0 || hasPhrase(phrases, 'monthly');

@@ -4,12 +4,12 @@ import type { DoseTime, NamedTime } from '../parsedDirections';
 import { createMarkerRule, createRule, RANGE, type Phrase, type PhraseRule } from './phrase';
 
 const WEEKDAYS = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'];
-const WEEKDAY = `(?:${WEEKDAYS.join('|')}|sun)`;
+export const WEEKDAY = `(?:${WEEKDAYS.join('|')}|sun)`;
 const WEEKDAY_LIST = `${WEEKDAY}(?: (?:, |/ )?(?:and )?(?:on |every )?${WEEKDAY}){0,6}`;
 
 const SPAN = `(?:${RANGE} minutes to )?(?:${RANGE}|an) (?:an )?(?:minutes|hours?)`;
 const OFFSET = `(?:at least |about |within )?${SPAN} (?:before (?:(?:a )?(?:meals?|food|eating) )?or ${SPAN} )?(?:before|after|following|of)(?: to)?`;
-const LEAD_IN = `(?:(${OFFSET}) |(?:in|at|with|before|after|upon|on|during)(?: to)? )?(?:(?:the|your|a) )?`;
+const LEAD_IN = `(?:(${OFFSET}) |(?:in|at|with|before|after|upon|on|during)(?: to)? )?(?:(?:the|your|a) )?(?:(?:early|late) )?`;
 
 const WEEKLY: Phrase = { kind: 'dayInterval', dayCount: 7 };
 
@@ -75,12 +75,14 @@ export const TIME_RULES: PhraseRule[] = [
     { kind: 'meals' },
     { kind: 'timesPerDay', count: { min: 3, max: 3 } },
   ]),
+  createMarkerRule('preposition', '(?:between|largest|main) meals'),
   createRule(`${LEAD_IN}meals`, () => [{ kind: 'meals' }]),
   createMarkerRule('preposition', OFFSET),
 
   createRule(`(?:on |every |from )?(${WEEKDAY}) (?:through|to|-) (?:every )?(${WEEKDAY})(?! -)`, (groups) => [
     { kind: 'weekdays', mask: parseWeekdayRange(groups) },
   ]),
+  createMarkerRule('blocker', `(?:through|from|after|before|without|of|by|to) (?:every )?${WEEKDAY}`),
   createRule(`(?:except|but not) (?:on |for )?(?:every )?(${WEEKDAY_LIST})`, ([list]) => [
     { kind: 'weekdays', mask: EVERY_DAY & ~parseWeekdayList(list) },
   ]),

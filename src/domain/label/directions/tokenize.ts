@@ -38,11 +38,14 @@ const REWRITES: [RegExp, string][] = [
   [/\bw\/o\b/g, 'without'],
   [/\b(tabs?|caps?|tsp|oz|hrs?|mins?|max|approx)\.(?= [a-z\d])/g, '$1'],
   [
-    /\b[a-pr-w]\d\d(?:\.\d{1,3})?\b|\b(?:[bdk]-?\d{1,2}|a1c|covid-?19|omega-?3|h2o|code [a-f]|vit(?:amin)? [a-ek](?:[ -]?(?:12|[236])(?! ?(?:time|x|tab|cap|drop)))?)\b/g,
+    /\b[a-pr-w]\d\d(?:\.\d{1,3})?\b|\b(?:[bdk]-?\d{1,2}|a1c|dm-?[12]|t[12]dm|covid-?19|omega-?3|h2o|q-?tips?|code [a-f]|vit(?:amin)? [a-ek](?:[ -]?(?:12|[236])(?! ?(?:time|x|tab|cap|drop)))?)\b/g,
     'name',
   ],
   [/\b([1-9]\d{0,2}),(\d{3})\b/g, '$1$2'],
   [/(\d),(\d{1,2}\b)/g, '$1.$2'],
+  [/\b(at|and) ([01]\d|2[0-3])([03]0)\b(?= and | ?[.,]|$)/g, '$1 $2:$3'],
+  // "2S" is a garbled 25, and "05 mL" may have lost its decimal point.
+  [/\b\d+[sobliz]\d*\b|(?<![\d.,:/-])0\d+(?= ?(?![ap]m\b)[a-z])/g, '?'],
   // A period that follows a word ends a sentence and is not the point of ".5".
   [/([a-z]{2})\.(?=\d)/g, '$1 ? '],
   [/(\d) \/ ?(\d)|(\d)\/ (\d)/g, '$1$3/$2$4'],

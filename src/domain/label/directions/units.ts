@@ -1,7 +1,8 @@
 import type { DirectionsUnit } from '../parsedDirections';
+import type { Dose } from './phrase';
 
 const UNIT_SPELLINGS: [DirectionsUnit, string][] = [
-  ['tablet', 'tablet tablets tab tabs tb tbs tbl tblt caplet caplets'],
+  ['tablet', 'tablet tablets tab tabs tb tblt caplet caplets'],
   ['capsule', 'capsule capsules cap caps softgel softgels gelcap gelcaps'],
   ['mL', 'ml mls milliliter milliliters millilitre millilitres cc ccs'],
   ['mg', 'mg mgs milligram milligrams'],
@@ -24,7 +25,7 @@ const UNIT_SPELLINGS: [DirectionsUnit, string][] = [
   ['lozenge', 'lozenge lozenges troche troches'],
   ['packet', 'packet packets sachet sachets'],
   ['dose', 'dose doses'],
-  ['other', 'scoop scoops capful capfuls pump pumps film films strip strips inch inches meq click clicks ring'],
+  ['other', 'scoop scoops capful capfuls pump pumps film films strip strips meq click clicks ring'],
 ];
 
 export const UNITS_BY_WORD: ReadonlyMap<string, DirectionsUnit> = new Map(
@@ -32,6 +33,17 @@ export const UNITS_BY_WORD: ReadonlyMap<string, DirectionsUnit> = new Map(
 );
 
 export const MILLILITERS_PER_UNIT: Partial<Record<DirectionsUnit, number>> = { mL: 1, teaspoon: 5, tablespoon: 15 };
+
+/** A larger count of tablets or capsules is a dispensed quantity, or a fraction that lost its slash ("12" for 1/2). */
+const MAX_PILLS_PER_DOSE = 10;
+
+export function isPillUnit(unit: DirectionsUnit | null): boolean {
+  return unit === 'tablet' || unit === 'capsule';
+}
+
+export function isTooManyPills({ amount, unit }: Dose): boolean {
+  return isPillUnit(unit) && amount.min > MAX_PILLS_PER_DOSE;
+}
 
 /** Returns true for a unit that measures the active ingredient, not the product. */
 export function isStrengthUnit(unit: DirectionsUnit | null): boolean {

@@ -7,6 +7,7 @@ const SPELLINGS: Record<string, string> = {
   '4 times daily': 'qid qds',
   '2 times': 'twice twise twcie',
   '3 times': 'thrice',
+  'a day': 'aday perday',
   'every other day': 'qod eod',
   'every morning': 'qam mane mornings',
   'every evening': 'qpm evenings',
@@ -73,7 +74,7 @@ export const CORRECTABLE_WORDS = createWordSet(`
 
 export const VERBS = createWordSet(`
   take give use apply inject inhale instill insert place put chew dissolve swallow swish spray administer mix drink
-  infuse rub massage nebulize sprinkle suck gargle consume dispense unwrap spread smear inh inj test add irrigate instil dilute stir`);
+  infuse rub massage nebulize sprinkle suck gargle consume dispense unwrap spread smear inh inj test add irrigate lather instil dilute stir`);
 
 /** Words that begin an indication, a body site or a method, in which unknown words are tolerated. */
 export const PREPOSITIONS = createWordSet(`
@@ -99,12 +100,17 @@ export const SCHEDULE_WORDS = createWordSet(`
   menses menstruation period start starting begin beginning resume restart midnight may can
   am pm x hundred thousand plus but sun dialysis ii iii feeding feedings movement
   tomorrow tonight spring summer autumn winter season january february march april june july august september october
-  november december discontinue discontinued cancel cancelled change switch`);
+  november december discontinue discontinued cancel cancelled change switch was held yet demand
+  unable appropriate breakthrough flare flares outbreak outbreaks raise upward correction ssi lasting`);
+
+/** The pattern of an inflected, compound or garbled schedule word, such as "weaning" or "workdays". */
+export const SCHEDULE_WORD_FORM =
+  '[a-z]*(?:day|night|week|month|hour|t(?:w|vv)[il]ce)[a-z]*|(?:except|exclu|stopp|skipp|paus|withh|suspend|wean|adjust|doubl|gradual|previously|formerly)[a-z]*';
 
 /** One-time events. With one of them, a time of day does not imply "every day". */
 export const EVENT_WORDS = createWordSet(`
   surgery procedure appointment appt operation colonoscopy mri scan flight flying travel exam visit chemo chemotherapy
-  infusion biopsy intercourse sex activity exercise op`);
+  infusion biopsy intercourse sex activity exercise op study dentist`);
 
 /** Words that cannot change a schedule, wherever they stand. */
 export const NEUTRAL_WORDS = createWordSet(`
@@ -124,8 +130,8 @@ export const NEUTRAL_WORDS = createWordSet(`
   alcohol crush cut break open blood pressure bp sugar cholesterol diabetes heart thyroid pain anxiety depression mood
   sleep insomnia nausea vomiting cough allergy allergies infection swelling edema fever itching rash acne reflux gerd
   constipation diarrhea hypertension htn seizures asthma wheezing breath spasm spasms headache migraine supplement
-  vitamin prevention adhd shower eating swallowing acid skin liver lung lungs scalp scales scaly bad nightmares rest continuously
+  vitamin prevention adhd shower eating swallowing acid liver lung scales scaly bad nightmares rest continuously
   aerosol soln susp concentrate spoonful
   weight tight sight height might fight there they them yours heals sever severe moderate mild
-  weak tones dry new home school gone course bottle brand ok thank thanks s es instr name gas gum lip leg hip old hot eat
-  otc uti ibs chf dvt gi flu oil jaw toe fat tea iron hair chest back neck gout wound pump`);
+  weak tones dry new home school gone course bottle brand ok thank thanks s es instr name gas gum lip leg hip old hot eat aim
+  ra pe ed ms ha bm early late otc uti ibs chf dvt gi flu oil jaw toe fat tea iron hair chest back neck gout wound pump remainder shortness drowsiness dizziness congestion`);

@@ -3,6 +3,7 @@ import { UNITS_BY_WORD } from '../directions/units';
 import { isUpperCase, listWords } from '../labelLine';
 import { CONNECTING_WORDS, COUNTED_WORDS, isWholeWord, isWordPrefix, isWordSuffix } from '../labelWords';
 import { createWordSet, isWithinEditDistance } from '../spelling';
+import { isFieldLine } from './lineKinds';
 
 /** Words that a garbled token is corrected to. No number is among them, since a number is never guessed. */
 const CORRECTIONS =
@@ -86,7 +87,7 @@ export function cleanDirectionsLine(text: string, previousText: string, nextText
     .map((token, index, all) => correctToken(token, all[index - 1]?.toLowerCase() ?? '', style));
   const getWord = (index: number): string | undefined => listWords(tokens[index] ?? '')[0];
   const previousWord = listWords(previousText).at(-1);
-  const nextWord = listWords(nextText).find((word) => word.length > 2);
+  const nextWord = isFieldLine(nextText) ? undefined : listWords(nextText).find((word) => word.length > 2);
   const isStrayStart = (token: string, index: number): boolean =>
     isStrayWord(token, style, (word) => word.length > 1 && isWordSuffix(word)) ||
     (style.isNoisy && isStrayDigit(token, previousWord, getWord(index + 1)));

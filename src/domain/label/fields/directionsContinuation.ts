@@ -30,7 +30,7 @@ function isMedicationLine(text: string): boolean {
 function findPanelRemainder(text: string): string {
   const tokens = text.split(' ');
   let index = tokens.length;
-  while (index > 0 && /^(?:[a-z]+|\d\d?)[.,]?$/.test(tokens[index - 1] ?? '')) index -= 1;
+  while (index > 0 && /^(?:[a-z]+|\d\d?(?:[-/.]\d\d?)?)[.,]?$/.test(tokens[index - 1] ?? '')) index -= 1;
   // The first token after a caption or an initial is that field's own value.
   const isValueIncluded = /[:.]$/.test(tokens[index - 1] ?? '');
   const remainder = tokens.slice(isValueIncluded ? index + 1 : index).join(' ');
