@@ -34,6 +34,6 @@ const useStyles = createStyles(({ fontScale, isLargeText }) => {
   return {
     row: { flexDirection: 'row', gap: 6, maxWidth: '100%' },
     dot: { width: dotSize, height: dotSize, marginTop: firstLineOffset, borderRadius: RADIUS.round },
-    text: { flexShrink: 1 },
+    text: { flexShrink: 1, minWidth: 0 },
   };
 });

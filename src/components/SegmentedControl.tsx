@@ -18,7 +18,7 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Cho
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, options.length > 3 && styles.fittedTarget]}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
               <Text variant="secondary" weight="semibold" align="center" color={isSelected ? 'text' : 'textSecondary'}>
@@ -37,6 +37,7 @@ const INSET = 3;
 const useStyles = createStyles(({ colors, isLargeText }) => ({
   track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: RADIUS.button, backgroundColor: colors.track },
   target: { flexGrow: 1, flexBasis: isLargeText ? 'auto' : 0, maxWidth: '100%', padding: INSET },
+  fittedTarget: { flexBasis: 'auto' },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

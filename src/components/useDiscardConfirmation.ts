@@ -6,7 +6,7 @@ import { useDialog } from './DialogProvider';
  * While `hasChanges`, asks before the screen is left by Cancel, a swipe or Android's back button.
  * Returns a function to call before leaving after a save.
  */
-export function useDiscardConfirmation(hasChanges: boolean): () => void {
+export function useDiscardConfirmation(hasChanges: boolean, onDiscard?: () => void): () => void {
   const navigation = useNavigation();
   const dialog = useDialog();
   const isLeavingAllowed = useRef(false);
@@ -23,7 +23,9 @@ export function useDiscardConfirmation(hasChanges: boolean): () => void {
 
   usePreventRemove(hasChanges, ({ data }) => {
     void confirmLeaving().then((isConfirmed) => {
-      if (isConfirmed) navigation.dispatch(data.action);
+      if (!isConfirmed) return;
+      if (!isLeavingAllowed.current) onDiscard?.();
+      navigation.dispatch(data.action);
     });
   });
 

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { ScanRecovery } from '../screens/LabelScan/ScanRecovery';
 import { DraftRecovery } from '../screens/MedicationEdit/DraftRecovery';
 import { PeopleScreen } from '../screens/People/PeopleScreen';
 import { PersonProfileScreen } from '../screens/PersonProfile/PersonProfileScreen';
@@ -34,6 +35,7 @@ export function TabNavigator(): ReactElement {
       </Tab.Navigator>
       <ReminderEffects />
       <DraftRecovery />
+      <ScanRecovery />
     </>
   );
 }

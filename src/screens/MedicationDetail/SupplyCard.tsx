@@ -36,7 +36,7 @@ function SupplyLevel({ overview, forecast, onRefill }: SupplyLevelProps): ReactE
         {outlook !== null && <Text variant="secondary">{outlook}</Text>}
         {level !== null && (
           <View style={styles.bar}>
-            <ProgressBar progress={level} color={forecast.isLow ? 'late' : 'primary'} />
+            <ProgressBar progress={level} color={forecast.isLow ? 'lateFill' : 'primary'} />
           </View>
         )}
       </View>
