@@ -19,6 +19,8 @@ it.each([
   ['amoxicillin 120 MG/ML / clavulanate 8.58 MG/ML Oral Suspension', '600-42.9 mg/5 mL'],
   ['acetaminophen 21.7 MG/ML / hydrocodone bitartrate 0.67 MG/ML Oral Solution', '325-10 mg/15 mL'],
   ['potassium chloride 1.33 MEQ/ML Oral Solution', '20 mEq/15 mL'],
+  ['albuterol 0.83 MG/ML Inhalation Solution', '2.5 mg/3 mL'],
+  ['albuterol 5 MG/ML Inhalation Solution', '5 mg/mL'],
   ['lactulose 667 MG/ML Oral Solution', '10 g/15 mL'],
   ['levetiracetam 100 MG/ML Oral Solution', '100 mg/mL'],
   ['latanoprost 0.05 MG/ML Ophthalmic Solution', '0.005%'],

@@ -51,9 +51,16 @@ function getMassUnit(product: ParsedProduct, milligrams: number): LabelUnit {
   return milligrams >= 3000 ? GRAMS : MG;
 }
 
+/** Nebulizer vials hold 3 mL. The 5 mg/mL concentrate comes in a bottle. */
+function isAlbuterolVial(product: ParsedProduct): boolean {
+  const isDilute = product.components.every(({ amount }) => amount < 1);
+  return product.doseForm === 'Inhalation Solution' && isDilute && hasSubstance(product, /^(lev)?albuterol/);
+}
+
 function getLabelVolumeMl(product: ParsedProduct): number {
   const { doseForm, quantity } = product;
   if (getRoute(doseForm) === 'nasal' && hasSubstance(product, SINGLE_DOSE_SPRAY)) return 0.1;
+  if (isAlbuterolVial(product)) return 3;
   if (getRoute(doseForm) === 'oral') {
     if (hasSubstance(product, LABELED_PER_1_ML)) return 1;
     return hasSubstance(product, LABELED_PER_15_ML) ? 15 : 5;
@@ -121,9 +128,11 @@ function roundToDigits(value: number, digitCount: number): number {
 function convertAmount(amount: number, factor: number): number {
   const exactValue = roundNoise(amount * factor);
   if (Number.isInteger(roundNoise(Math.log10(factor)))) return exactValue;
-  // Some concentrations have only two digits: 10 mg/15 mL is 0.67 MG/ML.
-  const roundestValue = roundToDigits(exactValue, 1);
-  if (roundNoise(Math.abs(exactValue / roundestValue - 1)) <= MAX_TWO_DIGIT_ERROR) return roundestValue;
+  // Some concentrations have only two digits: 10 mg/15 mL is 0.67 MG/ML, and 2.5 mg/3 mL is 0.83 MG/ML.
+  const roundestValue = [roundToDigits(exactValue, 1), roundToDigits(exactValue * 2, 1) / 2].find(
+    (value) => roundNoise(Math.abs(exactValue / value - 1)) <= MAX_TWO_DIGIT_ERROR,
+  );
+  if (roundestValue !== undefined) return roundestValue;
 
   const lastDigitValue = 10 ** (Math.floor(Math.log10(amount)) + 1 - RXNORM_SIGNIFICANT_DIGITS);
   const maxError = roundNoise((lastDigitValue / 2) * factor);

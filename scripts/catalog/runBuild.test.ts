@@ -97,6 +97,12 @@ describe('with --input', () => {
     expect(readOutput()).toBe(OLD_ASSET);
   });
 
+  it('refuses a release that lacks its last rows, although it has every common name', async () => {
+    const rows = Array.from({ length: 1000 }, (_, index) => formatRow(400_000 + index, 'IN', `ingredient ${index}`));
+
+    await expect(build(writeInput(RRF + rows.join('')))).rejects.toThrow('ends at RXCUI 400999');
+  });
+
   it('refuses a --release-date that is not a date', async () => {
     await expect(build([...writeInput(RRF), '--release-date', '2027-02-30'])).rejects.toThrow('--release-date');
   });

@@ -1,8 +1,9 @@
 import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { parseArgs } from 'node:util';
-import { parseCatalogAsset, type CatalogAsset } from '../../src/domain/catalog/catalogAsset';
+import type { CatalogAsset } from '../../src/domain/catalog/catalogAsset';
 import { isCalendarDate } from '../../src/domain/time/calendarDate';
+import { assertNotTruncated } from './assertNotTruncated';
 import { buildCatalog } from './buildCatalog';
 import type { CommonName } from './commonNames';
 import { downloadRelease, type Release } from './downloadRelease';
@@ -11,8 +12,6 @@ import { parseConcepts } from './rxnormFile';
 const RELEASE_URL = 'https://download.nlm.nih.gov/rxnorm/RxNorm_full_prescribe_current.zip';
 const ASSET_PATH = join(__dirname, '../../assets/catalog/rxnorm-names.json');
 
-/** A new release drops only a few of the common names. */
-const MIN_RETAINED_SHARE = 0.95;
 const MAX_LISTED_NAME_COUNT = 20;
 
 const USAGE = `Usage: npm run catalog:build -- [options]
@@ -49,26 +48,6 @@ async function writeFileAtomically(path: string, content: string): Promise<void>
   }
 }
 
-/** Returns 0 when `path` holds no valid asset, since then there is nothing to protect. */
-async function readCommonCount(path: string): Promise<number> {
-  try {
-    return parseCatalogAsset(JSON.parse(await readFile(path, 'utf8'))).commonCount;
-  } catch {
-    return 0;
-  }
-}
-
-/** An input that was cut off at a line break is well-formed, so only its content gives it away. */
-async function assertNotTruncated(commonCount: number, outputPath: string): Promise<void> {
-  const previousCount = await readCommonCount(outputPath);
-  if (commonCount < previousCount * MIN_RETAINED_SHARE) {
-    throw new Error(
-      `The input has ${commonCount} common names and ${outputPath} has ${previousCount}, so the input looks ` +
-        'truncated. If it is complete, delete that file and build again.',
-    );
-  }
-}
-
 /** Builds the asset as the command-line `args` ask. The output file changes only when every step succeeded. */
 export async function runBuild(
   args: string[],
@@ -90,7 +69,7 @@ export async function runBuild(
   const concepts = parseConcepts(new TextDecoder().decode(release.bytes));
   const { missingNames, ...catalog } = buildCatalog(concepts, { commonNames, isCommonOnly });
   if (catalog.records.length === 0) throw new Error('The input has no ingredient or brand names.');
-  await assertNotTruncated(catalog.commonCount, output);
+  await assertNotTruncated(concepts, catalog.commonCount, output);
   if (missingNames.length > 0) {
     const examples = missingNames.slice(0, MAX_LISTED_NAME_COUNT).join('; ');
     const message = `The input lacks ${missingNames.length} of the names in commonNames.txt: ${examples}`;

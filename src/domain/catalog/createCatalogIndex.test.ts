@@ -27,6 +27,9 @@ describe('search', () => {
     ['glargine', 'Insulin glargine'],
     ['Coumadin', 'Warfarin'],
     ['Sprintec', 'Sprintec'],
+    ['Lantus SoloStar', 'Lantus'],
+    ['Tylenol #3', 'Acetaminophen / codeine'],
+    ['B complex', 'Vitamin B complex'],
   ])('finds "%s" as %s without a correction', (query, name) => {
     expect(index.search(query)[0]).toMatchObject({ name, isCorrection: false });
   });
@@ -42,6 +45,13 @@ describe('search', () => {
   ])('suggests a correction of "%s" to %s', (query, name) => {
     expect(index.search(query)[0]).toMatchObject({ name, isCorrection: true });
   });
+
+  it.each(['multivitamin', 'prenatal vitamins', 'probiotics', 'birth control', 'water pill'])(
+    'suggests no other drug for "%s", which RxNorm lacks',
+    (query) => {
+      expect(searchNames(query)).toEqual([]);
+    },
+  );
 
   it('ranks names with the same prefix by how common they are', () => {
     expect(searchNames('met').slice(0, 2)).toEqual(['Metformin', 'Metoprolol']);

@@ -6,6 +6,7 @@ import { listQueryVariants } from './queryVariants';
 import { splitWords } from './searchKey';
 import { createSpellingCorrector, type SpellingCorrector } from './spellingCorrector';
 import { createTermTable } from './termTable';
+import { isUnlistedName } from './unlistedNames';
 
 const MAX_RESULT_COUNT = 20;
 /** The longest names in RxNorm, which list the antigens of a vaccine, have over 2,000 characters. */
@@ -21,7 +22,7 @@ interface FoundTerms {
 /** Throws when `asset` does not have the shape of a catalog asset. */
 export function createCatalogIndex(asset: unknown): CatalogIndex {
   const table = createTermTable(parseCatalogAsset(asset));
-  const { findExact, findPartial } = createDirectSearch(table);
+  const { findExact, findPrefix, findPartial } = createDirectSearch(table);
   let corrector: SpellingCorrector | undefined;
 
   function findCorrections(words: readonly string[]): number[] {
@@ -38,7 +39,9 @@ export function createCatalogIndex(asset: unknown): CatalogIndex {
   }
 
   function findTerms(query: string): FoundTerms {
-    const variants = listQueryVariants(splitWords(query));
+    const typedWords = splitWords(query);
+    if (isUnlistedName(typedWords)) return { direct: findPrefix(typedWords, MAX_RESULT_COUNT), corrected: [] };
+    const variants = listQueryVariants(typedWords);
     // An exact name plus qualifiers wins over a literal prefix: "metformin er" is not metformin / ertugliflozin.
     const exactWords = variants.find((words) => findExact(words).length > 0);
     if (exactWords) {

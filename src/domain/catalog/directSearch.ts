@@ -2,10 +2,12 @@ import { INGREDIENT_SEPARATOR } from './catalogEntry';
 import { createLineSearch } from './lineSearch';
 import type { TermTable } from './termTable';
 
-/** Searches that need no spelling correction. Both take normalized words and return term indexes, best first. */
+/** Searches that need no spelling correction. All take normalized words and return term indexes, best first. */
 interface DirectSearch {
   /** Finds the terms that equal the words, ignoring spaces and the order of a combination's ingredients. */
   findExact: (words: readonly string[]) => number[];
+  /** Finds the terms that start with the words. */
+  findPrefix: (words: readonly string[], limit: number) => number[];
   /** Finds the terms that start with the words, or in which each of the words starts a word. */
   findPartial: (words: readonly string[], limit: number) => number[];
 }
@@ -34,6 +36,10 @@ export function createDirectSearch(table: TermTable): DirectSearch {
   const searchKeys = createLineSearch(keys, '\n');
   const searchPhrases = createLineSearch(phrases, '\n ');
 
+  function findPrefix(words: readonly string[], limit: number): number[] {
+    return searchKeys(`\n${words.join('')}`, limit);
+  }
+
   function findByWords(words: readonly string[], limit: number): number[] {
     const wordStarts = words.map((word) => ` ${word}`).sort((first, second) => second.length - first.length);
     return searchPhrases(wordStarts[0] ?? '', limit, (term) => {
@@ -44,8 +50,9 @@ export function createDirectSearch(table: TermTable): DirectSearch {
 
   return {
     findExact: (words) => termsByKey.get(words.join('')) ?? termsByKey.get(toUnorderedKey(words)) ?? [],
+    findPrefix,
     findPartial: (words, limit) => {
-      const terms = [...searchKeys(`\n${words.join('')}`, limit), ...findByWords(words, limit)];
+      const terms = [...findPrefix(words, limit), ...findByWords(words, limit)];
       return [...terms.filter((term) => term < commonCount), ...terms.filter((term) => term >= commonCount)];
     },
   };

@@ -12,6 +12,7 @@ const QUALIFIERS = new Set(
     'mg mcg ug g gm ml meq iu unit units hr hour day',
     'tab tabs tablet tablets cap caps capsule capsules caplet caplets pill pills softgel softgels gummies chewable',
     'liquid solution suspension syrup drops cream ointment gel patch spray inhaler hfa injection pen',
+    'solostar kwikpen flexpen flextouch diskus ellipta dose pack dosepak',
     'oral topical nasal eye ear ophthalmic',
     'er xr xl sr cr la cd dr ec ir odt extended delayed release extra maximum strength',
     'baby infant infants child children childrens kids junior adult generic and with plus for',
