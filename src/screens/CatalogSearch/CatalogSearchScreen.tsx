@@ -29,13 +29,7 @@ export function CatalogSearchScreen({ navigation, route }: RootScreenProps<'Cata
   return (
     <StackScreen title="Search catalog" onBack={() => navigation.goBack()} isScrollable={false}>
       <View style={styles.field}>
-        <SearchField
-          label="Medication name"
-          placeholder="Medication name"
-          value={text}
-          onChangeText={setText}
-          autoFocus
-        />
+        <SearchField label="Medication name" placeholder="Medication" value={text} onChangeText={setText} autoFocus />
       </View>
       <KeyboardAwareScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
         <View style={[SCREEN_CONTENT_STYLE, { paddingBottom }]}>

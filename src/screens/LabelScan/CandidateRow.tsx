@@ -12,7 +12,7 @@ import { useTheme } from '../../theme/theme';
 interface CandidateRowProps {
   candidate: Candidate;
   isSelected: boolean;
-  /** Replaces the candidate's detail, and disables the row. */
+  /** Disables the row, and is shown as its warning. */
   disabledReason?: string;
   onChange: (isSelected: boolean) => void;
 }
@@ -20,8 +20,8 @@ interface CandidateRowProps {
 export function CandidateRow({ candidate, isSelected, disabledReason, onChange }: CandidateRowProps): ReactElement {
   const styles = useStyles();
   const { isLargeText } = useTheme();
-  const { label, text, warning } = candidate;
-  const detail = disabledReason ?? candidate.detail;
+  const { label, text, detail } = candidate;
+  const warning = disabledReason ?? candidate.warning;
   return (
     <View>
       <CheckboxRow

@@ -27,9 +27,11 @@ export function LabelPhotos({ photos }: { photos: SourcePhoto[] }): ReactElement
           style={styles.photo}
         >
           <LabelPhoto photo={photo} aspectRatio={isSingle ? SINGLE_ASPECT_RATIO : SHARED_ASPECT_RATIO} />
-          <View style={styles.expandMark}>
-            <Icon icon={Maximize2} color="onInverseSurface" size={14} strokeWidth={2.5} />
-          </View>
+          {photo.highlights.length === 0 && (
+            <View style={styles.expandMark}>
+              <Icon icon={Maximize2} color="onInverseSurface" size={14} strokeWidth={2.5} />
+            </View>
+          )}
         </Touchable>
       ))}
     </View>

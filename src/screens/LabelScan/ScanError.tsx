@@ -31,14 +31,14 @@ const MESSAGES: Record<ScanProblem | 'cameraRefused', ErrorMessage> = {
     text: 'Try again with the medication’s name, strength and directions in view.',
   },
   tooLong: {
-    illustration: 'reports',
+    illustration: 'scan',
     title: 'Too much text',
     text: 'Try again with just one medication’s label in view.',
   },
   recognizerError: {
     illustration: 'error',
     title: 'The photo couldn’t be read',
-    text: 'Something went wrong while reading it. Try again, or enter the medication yourself.',
+    text: 'Try again, or enter the medication yourself.',
   },
   photoError: {
     illustration: 'error',
