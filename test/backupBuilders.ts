@@ -54,7 +54,7 @@ export function editBackup(bytes, editFiles) {
   return zipSync(Object.fromEntries(Object.entries(files).map(([path, content]) => [path, toBytes(content)])));
 }
 
-const TRANSIENT_TABLES = ['setting', 'snooze', 'supply_notice', 'notification_response'];
+const TRANSIENT_TABLES = ['setting', 'snooze', 'supply_notice', 'notification_response', 'intake_total'];
 
 /**
  * Returns the settings and every column of every lasting table, found through `sqlite_master` so that a table that

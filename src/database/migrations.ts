@@ -1,3 +1,12 @@
+/** 30 days. Stored rows depend on it, so it never changes. */
+export const INTAKE_PERIOD_MS = 2_592_000_000;
+
+const ADD_NEW_INTAKE = `INSERT INTO intake_total
+  SELECT new.medication_id, new.taken_at / ${INTAKE_PERIOD_MS}, new.quantity WHERE new.taken_at IS NOT NULL
+  ON CONFLICT DO UPDATE SET quantity = quantity + excluded.quantity`;
+const SUBTRACT_OLD_INTAKE = `UPDATE intake_total SET quantity = quantity - old.quantity
+  WHERE medication_id = old.medication_id AND period_index = old.taken_at / ${INTAKE_PERIOD_MS}`;
+
 /** Each entry holds the statements of one schema version. Append only: a released entry never changes. */
 export const MIGRATIONS: readonly (readonly string[])[] = [
   [
@@ -120,5 +129,19 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
       key TEXT PRIMARY KEY,
       value TEXT NOT NULL
     ) STRICT`,
+  ],
+  [
+    // The quantity taken in each period since the epoch. Like an index, it follows `dose_record` by itself.
+    `CREATE TABLE intake_total (
+      medication_id TEXT NOT NULL REFERENCES medication (id) ON DELETE CASCADE,
+      period_index INTEGER NOT NULL,
+      quantity REAL NOT NULL,
+      PRIMARY KEY (medication_id, period_index)
+    ) STRICT, WITHOUT ROWID`,
+    `INSERT INTO intake_total SELECT medication_id, taken_at / ${INTAKE_PERIOD_MS}, total(quantity)
+      FROM dose_record WHERE taken_at IS NOT NULL GROUP BY 1, 2`,
+    `CREATE TRIGGER dose_record_inserted AFTER INSERT ON dose_record BEGIN ${ADD_NEW_INTAKE}; END`,
+    `CREATE TRIGGER dose_record_deleted AFTER DELETE ON dose_record BEGIN ${SUBTRACT_OLD_INTAKE}; END`,
+    `CREATE TRIGGER dose_record_updated AFTER UPDATE ON dose_record BEGIN ${SUBTRACT_OLD_INTAKE}; ${ADD_NEW_INTAKE}; END`,
   ],
 ];

@@ -1,5 +1,5 @@
 import type { Medication } from '../domain/medication/medication';
-import { forecastSupply, type SupplyForecast } from '../domain/supply/supply';
+import { forecastSupplies, type SupplyForecast } from '../domain/supply/supply';
 import { addDays } from '../domain/time/calendarDate';
 import { toCalendarDate, type Instant } from '../domain/time/instant';
 import type { SqlExecutor } from '../services/sqlStorage';
@@ -21,10 +21,9 @@ export async function readSupplyForecasts(
   const versions = await listVersionsSince(sql, today, scope);
   const records = await listRecords(sql, { from: today, to: addDays(today, 2) }, scope);
 
-  return medications.flatMap((medication) => {
+  const supplies = medications.flatMap((medication) => {
     const balance = balances.get(medication.id);
-    if (balance === undefined) return [];
-    const isOwn = ({ medicationId }: { medicationId: string }): boolean => medicationId === medication.id;
-    return forecastSupply(medication, Math.max(0, balance), versions.filter(isOwn), records.filter(isOwn), now);
+    return balance === undefined ? [] : { medication, remainingQuantity: Math.max(0, balance) };
   });
+  return forecastSupplies(supplies, versions, records, now);
 }

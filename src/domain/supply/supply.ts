@@ -28,44 +28,63 @@ export interface SupplyForecast {
   isLow: boolean;
 }
 
+interface Supply {
+  medication: Medication;
+  remainingQuantity: number;
+}
+
 const CHUNK_DAY_COUNT = 32;
 const HORIZON_DAY_COUNT = 400;
 
-function findRunOutDate(
-  remainingQuantity: number,
+/** Returns the run-out dates by medication id. All medications share one pass, since listing a day has a fixed cost. */
+function findRunOutDates(
+  supplies: readonly Supply[],
   versions: readonly SlotVersion[],
   records: readonly DoseRecord[],
   boundary: LocalDateTime,
-): CalendarDate | null {
-  let quantityLeft = remainingQuantity;
-  let lastCoveredDate = boundary.date;
-  for (let dayOffset = 0; dayOffset < HORIZON_DAY_COUNT; dayOffset += CHUNK_DAY_COUNT) {
+): Map<string, CalendarDate> {
+  const runOutDates = new Map<string, CalendarDate>();
+  const countdowns = new Map(
+    supplies.map(({ medication, remainingQuantity }) => [
+      medication.id,
+      { quantityLeft: remainingQuantity, lastCoveredDate: boundary.date },
+    ]),
+  );
+  for (let dayOffset = 0; dayOffset < HORIZON_DAY_COUNT && countdowns.size > 0; dayOffset += CHUNK_DAY_COUNT) {
     const from = addDays(boundary.date, dayOffset);
-    for (const dose of listDoses(versions, records, { from, to: addDays(from, CHUNK_DAY_COUNT - 1) })) {
-      if (!isOutstanding(dose) || isEarlier(dose, boundary)) continue;
-      quantityLeft = roundQuantity(quantityLeft - dose.quantity);
-      if (quantityLeft < 0) return lastCoveredDate;
-      lastCoveredDate = dose.date;
+    const openVersions = versions.filter(({ medicationId }) => countdowns.has(medicationId));
+    for (const dose of listDoses(openVersions, records, { from, to: addDays(from, CHUNK_DAY_COUNT - 1) })) {
+      const countdown = countdowns.get(dose.medicationId);
+      if (countdown === undefined || !isOutstanding(dose) || isEarlier(dose, boundary)) continue;
+      countdown.quantityLeft = roundQuantity(countdown.quantityLeft - dose.quantity);
+      if (countdown.quantityLeft >= 0) {
+        countdown.lastCoveredDate = dose.date;
+      } else {
+        runOutDates.set(dose.medicationId, countdown.lastCoveredDate);
+        countdowns.delete(dose.medicationId);
+      }
     }
   }
-  return null;
+  return runOutDates;
 }
 
-/** `versions` and `records` are the medication's own, from today on. */
-export function forecastSupply(
-  medication: Medication,
-  remainingQuantity: number,
+/** `versions` and `records` must cover the medications of `supplies` from today on. */
+export function forecastSupplies(
+  supplies: readonly Supply[],
   versions: readonly SlotVersion[],
   records: readonly DoseRecord[],
   now: Instant,
-): SupplyForecast {
+): SupplyForecast[] {
   const boundary = getTodayBoundary(now);
   const today = boundary.date;
-  const forecast = { medicationId: medication.id, remainingQuantity };
-  if (getMedicationStatus(medication, today) !== 'active') return { ...forecast, runOutDate: null, isLow: false };
+  const isActive = ({ medication }: Supply): boolean => getMedicationStatus(medication, today) === 'active';
+  const runOutDates = findRunOutDates(supplies.filter(isActive), versions, records, boundary);
 
-  const coversAsNeededDose = remainingQuantity >= (medication.asNeeded?.quantity ?? 0);
-  const runOutDate = coversAsNeededDose ? findRunOutDate(remainingQuantity, versions, records, boundary) : today;
-  const isLow = runOutDate !== null && countDaysBetween(today, runOutDate) <= medication.supplyNoticeDayCount;
-  return { ...forecast, runOutDate, isLow };
+  return supplies.map((supply) => {
+    const { medication, remainingQuantity } = supply;
+    const lacksAsNeededDose = isActive(supply) && remainingQuantity < (medication.asNeeded?.quantity ?? 0);
+    const runOutDate = lacksAsNeededDose ? today : (runOutDates.get(medication.id) ?? null);
+    const isLow = runOutDate !== null && countDaysBetween(today, runOutDate) <= medication.supplyNoticeDayCount;
+    return { medicationId: medication.id, remainingQuantity, runOutDate, isLow };
+  });
 }
