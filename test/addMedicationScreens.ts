@@ -16,6 +16,7 @@ export const RIGHT_HALF = ['ER 500 MG TABLET', 'TABLET BY MOUTH TWICE DAILY WITH
 /** Runs `prepare(services, personId)` and presses the chooser's button `method` for Mom. */
 export async function openEntryMethod(method, prepare = () => {}) {
   const { services, personId } = await createHousehold();
+  services.notificationSystem.setPermissions({ canScheduleExactAlarms: true });
   await prepare(services, personId);
   const app = await openProfile(services);
   await press('Add medication');
