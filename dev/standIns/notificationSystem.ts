@@ -15,7 +15,7 @@ import {
   type PresentedNotification,
 } from './notificationSystemState';
 
-export type { NotificationSystem, NotificationSystemState };
+export type { NotificationSystem };
 
 const IOS_REQUEST_LIMIT = 64;
 const ANDROID_ALARM_LIMIT = 500;
