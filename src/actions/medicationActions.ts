@@ -32,9 +32,7 @@ async function changeFromToday(
 }
 
 export function markMedicationPast(services: CoreServices, medicationId: string): Promise<void> {
-  return changeFromToday(services, medicationId, ({ medication }, boundary) =>
-    applyMarkPast(medication, boundary.date),
-  );
+  return changeFromToday(services, medicationId, applyMarkPast);
 }
 
 export function markMedicationCurrent(services: CoreServices, medicationId: string): Promise<void> {

@@ -2,9 +2,10 @@ import { medicationTable } from '../database/medicationRepository';
 import { listPhotos, replacePhotos } from '../database/photoRepository';
 import { readMedicationState } from '../database/readMedicationState';
 import { replaceVersions } from '../database/slotRepository';
+import { addsDoseAfterLog } from '../domain/medication/addedDoses';
 import { medicationInputSchema } from '../domain/medication/medicationSchema';
 import { MAX_PHOTO_COUNT, type Photo } from '../domain/medication/photo';
-import { addsDoseAfterLog, planMedicationSave, type MedicationInput } from '../domain/medication/planSave';
+import { planMedicationSave, type MedicationInput } from '../domain/medication/planSave';
 import type { EditStart } from '../domain/schedule/boundary';
 import type { CoreServices } from '../services/services';
 import { deletePhotoFiles } from './photoFiles';
@@ -39,7 +40,8 @@ export async function saveMedication(
   const outcome = await services.database.write(async (sql): Promise<SaveOutcome> => {
     const state = await readMedicationState(sql, medicationId, now);
     const { medication, versions } = planMedicationSave(input, state, now, editStart ?? 'today');
-    if (state !== null && editStart === undefined && addsDoseAfterLog(state, versions)) return 'needsEditStart';
+    if (state !== null && editStart === undefined && addsDoseAfterLog(state, { medication, versions }))
+      return 'needsEditStart';
 
     await medicationTable.upsert(sql, medication);
     await replaceVersions(sql, medicationId, versions);

@@ -49,6 +49,22 @@ export function listReferenceDoses({ schedule, strength, isRunning }, displayDat
   });
 }
 
+function getRepeatLength(pattern) {
+  if (pattern.kind === 'cycle') return pattern.onDayCount + pattern.offDayCount;
+  return pattern.kind === 'interval' ? pattern.intervalCount * { day: 1, week: 7 }[pattern.intervalUnit] : null;
+}
+
+/** Returns day 1 after an edit on `date`: a new interval or cycle length counts from the running repetition. */
+export function findReferenceAnchor({ pattern: previousPattern, anchorDate }, { pattern, end }, date) {
+  const previousLength = getRepeatLength(previousPattern);
+  const changesLength = pattern.kind === previousPattern.kind && previousLength !== getRepeatLength(pattern);
+  if (!changesLength || end.kind === 'days') return anchorDate;
+  let firstDate = anchorDate;
+  while (shiftDate(firstDate, previousLength) <= date) firstDate = shiftDate(firstDate, previousLength);
+  const changesWeekday = new Date(firstDate).getUTCDay() !== new Date(anchorDate).getUTCDay();
+  return pattern.intervalUnit === 'week' && changesWeekday ? anchorDate : firstDate;
+}
+
 /** Returns the first instant at which the local clock reads `time` on `date`, or moves a skipped time by the gap. */
 export function findReferenceInstant(date, time) {
   const reading = Date.parse(`${date}T${time}Z`);

@@ -1,10 +1,17 @@
 import fc from 'fast-check';
 import { logDoses } from '../../src/actions/doseActions';
-import { pauseMedication, resumeMedication } from '../../src/actions/medicationActions';
-import { isOutstanding } from '../../src/domain/dose/dose';
+import {
+  markMedicationCurrent,
+  markMedicationPast,
+  pauseMedication,
+  resumeMedication,
+} from '../../src/actions/medicationActions';
+import { isLogged, isOutstanding } from '../../src/domain/dose/dose';
+import { toLocalDateTime } from '../../src/domain/time/instant';
+import { getDisplayDate } from '../../src/domain/time/period';
 import { addMedication, addPerson, editMedication, getDoses, parseLocalTime } from '../builders';
 import { createTestServices } from '../createTestServices';
-import { findReferenceInstant, listReferenceDoses, shiftDate } from './referenceDoses';
+import { findReferenceAnchor, findReferenceInstant, listReferenceDoses, shiftDate } from './referenceDoses';
 
 const TIME_ZONES = ['America/New_York', 'Australia/Lord_Howe', 'America/Santiago', 'Europe/Berlin'];
 /** Each start is followed, within the simulated days, by a DST change in every zone above. */
@@ -50,20 +57,23 @@ function toSchedule({ pattern: schedulePattern, slots: scheduleSlots, end }, anc
 }
 
 /** Applies `dayEvent` to the app and returns the regimen that the reference then follows. */
-async function applyEvent(services, medicationId, state, dayEvent) {
+async function applyEvent(services, medicationId, state, dayEvent, date) {
   switch (dayEvent.kind) {
     case 'edit': {
       const { strength } = dayEvent.regimen;
       const schedule = toSchedule(dayEvent.regimen, state.schedule.anchorDate);
       await editMedication(services, medicationId, { strength, schedule });
-      return { ...state, schedule, strength };
+      const anchorDate = findReferenceAnchor(state.schedule, schedule, state.stopDate ?? date);
+      return { ...state, schedule: { ...schedule, anchorDate }, strength };
     }
-    case 'pause':
+    case 'pause': {
       await pauseMedication(services, medicationId, null);
-      return { ...state, isRunning: false };
+      const isDayOver = state.schedule.slots.every((slot) => slot.time < '04:00');
+      return { ...state, isRunning: false, stopDate: state.stopDate ?? shiftDate(date, isDayOver ? 1 : 0) };
+    }
     case 'resume':
       await resumeMedication(services, medicationId, 'keepDates');
-      return { ...state, isRunning: true };
+      return { ...state, isRunning: true, stopDate: null };
     default:
       services.clock.setTimeZone(dayEvent.timeZone);
       return state;
@@ -95,7 +105,7 @@ it.each(TIME_ZONES)(
           for (const [dayIndex, dayEvent] of events.entries()) {
             const date = shiftDate(startDate, dayIndex);
             services.clock.setNow(parseLocalTime(`${date}T12:00`));
-            if (dayEvent !== null) state = await applyEvent(services, id, state, dayEvent);
+            if (dayEvent !== null) state = await applyEvent(services, id, state, dayEvent, date);
             expectedDoses.push(...listReferenceDoses(state, date));
           }
 
@@ -154,5 +164,70 @@ it('keeps the total of a course counted in doses through logs, edits and continu
       expect(await getDoses(services, '2027-03-01', '2027-12-31')).toHaveLength(50);
     }),
     { seed: 2028, numRuns: 150 },
+  );
+}, 120_000);
+
+it('changes no logged dose and no earlier day, whatever the change and its time of day', async () => {
+  const mode = fc.constantFrom('keepDates', 'continue');
+  const step = fc.record({
+    hourCount: integer(0, 40),
+    shouldLog: fc.boolean(),
+    change: fc.oneof(
+      kind('edit', { regimen, anchorOffset: integer(-3, 3), editStart: fc.constantFrom('today', 'tomorrow') }),
+      kind('pause', { mode, dayCount: fc.option(integer(1, 3)) }),
+      kind('resume', { mode }),
+      kind('markPast'),
+      kind('markCurrent'),
+    ),
+  });
+
+  function applyChange(services, id, change, date) {
+    switch (change.kind) {
+      case 'edit': {
+        const schedule = toSchedule(change.regimen, shiftDate(date, change.anchorOffset));
+        return editMedication(services, id, {
+          schedule,
+          strength: change.regimen.strength,
+          editStart: change.editStart,
+        });
+      }
+      case 'pause':
+        return pauseMedication(
+          services,
+          id,
+          change.dayCount && { date: shiftDate(date, change.dayCount), mode: change.mode },
+        );
+      case 'resume':
+        return resumeMedication(services, id, change.mode);
+      default:
+        return (change.kind === 'markPast' ? markMedicationPast : markMedicationCurrent)(services, id);
+    }
+  }
+
+  await fc.assert(
+    fc.asyncProperty(regimen, fc.array(step, { minLength: 4, maxLength: 8 }), async (firstRegimen, steps) => {
+      const services = createTestServices({ now: '2027-03-10T00:10' });
+      const { id } = await addMedication(services, await addPerson(services), {
+        schedule: toSchedule(firstRegimen, '2027-03-10'),
+      });
+      const listAllDoses = () => getDoses(services, '2027-03-01', '2027-03-31');
+
+      for (const { hourCount, shouldLog, change } of steps) {
+        services.clock.advanceBy(hourCount * 3_600_000);
+        const now = services.clock.getNow();
+        const dueDoses = (await listAllDoses()).filter((dose) => isOutstanding(dose) && dose.scheduledAt <= now);
+        if (shouldLog) await logDoses(services, dueDoses.slice(-1), { status: 'taken' });
+        const reading = toLocalDateTime(now);
+        const isSettled = (dose) => isLogged(dose) || getDisplayDate(dose) < getDisplayDate(reading);
+        const expectedLines = (await listAllDoses()).filter(isSettled).map(toLine);
+
+        await applyChange(services, id, change, reading.date);
+
+        const doses = await listAllDoses();
+        expect(doses.filter(isSettled).map(toLine)).toEqual(expectedLines);
+        expect(new Set(doses.map((dose) => dose.id)).size).toBe(doses.length);
+      }
+    }),
+    { seed: 2029, numRuns: 100 },
   );
 }, 120_000);

@@ -1,11 +1,28 @@
 import { getStartOfDate } from '../schedule/boundary';
+import { expandPattern } from '../schedule/expandSchedule';
+import { applyPause, getActivePause } from '../schedule/pause';
 import { resolveNewSchedule } from '../schedule/resolveSchedule';
-import type { CalendarDate } from '../time/calendarDate';
+import type { Schedule } from '../schedule/schedule';
+import { listOccurrences } from '../schedule/slotRule';
+import { addDays, getLaterDate, type CalendarDate } from '../time/calendarDate';
 import { getLaterDateTime, type LocalDateTime } from '../time/instant';
-import type { Medication } from './medication';
+import { getMedicationStatus, type Medication } from './medication';
+import type { MedicationState } from './planSave';
 
-export function applyMarkPast(medication: Medication, today: CalendarDate): Medication {
-  return { ...medication, markedPastOn: today, pause: null };
+/** Ends the medication on the date of `boundary`, unless it has already ended. */
+export function applyMarkPast(state: MedicationState, boundary: LocalDateTime): Medication {
+  const { medication } = state;
+  if (getMedicationStatus(medication, boundary.date) === 'past') return medication;
+  // Clearing the planned resumption restores the dates that it moved.
+  const { schedule } = getActivePause(medication, boundary.date) ? applyPause(state, null, boundary) : medication;
+  return { ...medication, schedule, markedPastOn: boundary.date, pause: null };
+}
+
+/** Returns day 1 of a repeated course: `today`, or for an interval no sooner than one interval after its last dose. */
+function getRestartDate(schedule: Schedule, endDate: CalendarDate, today: CalendarDate): CalendarDate {
+  if (schedule.pattern.kind !== 'interval') return today;
+  const [nextDose] = listOccurrences(expandPattern(schedule, null), getStartOfDate(addDays(endDate, 1)), 1);
+  return getLaterDate(today, nextDose?.date ?? today);
 }
 
 /**
@@ -15,7 +32,7 @@ export function applyMarkPast(medication: Medication, today: CalendarDate): Medi
 export function applyMarkCurrent(medication: Medication, boundary: LocalDateTime): Medication {
   const { schedule, startDate } = medication;
   const current = { ...medication, markedPastOn: null, pause: null };
-  const startsAt = getLaterDateTime(getStartOfDate(startDate), boundary);
+  const startsAt = getLaterDateTime(schedule.startsAt, boundary);
 
   if (schedule.endsAt === null || schedule.endsAt.date >= boundary.date) {
     return { ...current, schedule: { ...schedule, startsAt } };
@@ -23,6 +40,7 @@ export function applyMarkCurrent(medication: Medication, boundary: LocalDateTime
   if (schedule.end.kind === 'date') {
     return { ...current, schedule: { ...schedule, startsAt, end: { kind: 'none' }, endsAt: null } };
   }
-  const restartedInput = { ...schedule, anchorDate: boundary.date, firstDoseTime: null };
+  const anchorDate = getRestartDate(schedule, schedule.endsAt.date, boundary.date);
+  const restartedInput = { ...schedule, anchorDate, firstDoseTime: null };
   return { ...current, schedule: resolveNewSchedule(restartedInput, { startDate, todayBoundary: boundary }, false) };
 }

@@ -50,8 +50,8 @@ export function getEndDate({ markedPastOn, schedule }: Medication): CalendarDate
 /** `active` and `paused` medications are both listed as current. */
 export function getMedicationStatus(medication: Medication, today: CalendarDate): MedicationStatus {
   const { markedPastOn, pause, schedule } = medication;
-  if (markedPastOn !== null) return 'past';
-  // A paused course can still be continued after its original end, so it does not lapse.
+  if (markedPastOn !== null || (schedule.end.kind === 'date' && schedule.end.date < today)) return 'past';
+  // A paused course of a given length can still be continued after its original end, so it does not lapse.
   if (pause !== null && (pause.resumption === null || today < pause.resumption.date)) return 'paused';
   return schedule.endsAt !== null && schedule.endsAt.date < today ? 'past' : 'active';
 }

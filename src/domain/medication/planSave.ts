@@ -1,16 +1,13 @@
-import { isLogged, isOutstanding, type DoseRecord } from '../dose/dose';
-import { listDisplayDayDoses } from '../dose/displayDay';
-import { getEditBoundary, getTodayBoundary, type EditStart } from '../schedule/boundary';
-import { countUsedDoses } from '../schedule/courseEnd';
-import { getActivePause, getPausedPosition } from '../schedule/pause';
-import { resolveEditedSchedule, resolveNewSchedule } from '../schedule/resolveSchedule';
+import type { DoseRecord } from '../dose/dose';
+import { getTodayBoundary, type EditStart } from '../schedule/boundary';
+import { resolveNewSchedule } from '../schedule/resolveSchedule';
 import { reviseVersions } from '../schedule/reviseVersions';
 import type { ScheduleInput } from '../schedule/schedule';
-import { scheduleInputSchema } from '../schedule/scheduleSchema';
 import type { SlotVersion } from '../schedule/slotVersion';
 import type { CalendarDate } from '../time/calendarDate';
 import type { Instant } from '../time/instant';
 import type { Medication, MedicationDetails } from './medication';
+import { planEdit } from './planEdit';
 
 export interface MedicationInput {
   id: string;
@@ -51,40 +48,6 @@ function planCreation(input: MedicationInput, now: Instant): MedicationRevision 
   return { medication, versions: reviseVersions([], medication, schedule.startsAt) };
 }
 
-/** Serializes what determines doses. Parsing drops the resolved bounds and fixes the key order. */
-function getDoseKey({ name, strength, startDate }: MedicationDetails, schedule: ScheduleInput): string {
-  return JSON.stringify([name, strength, startDate, scheduleInputSchema.parse(schedule)]);
-}
-
-function planEdit(
-  input: MedicationInput,
-  state: MedicationState,
-  now: Instant,
-  editStart: EditStart,
-): MedicationRevision {
-  const { medication: previous, versions, records, displayedToday } = state;
-  const edited = { ...previous, ...input.details, updatedAt: now };
-  if (getDoseKey(input.details, input.schedule) === getDoseKey(previous, previous.schedule)) {
-    return { medication: edited, versions };
-  }
-
-  const todayBoundary = getTodayBoundary(now);
-  const boundary = getEditBoundary(now, displayedToday, editStart);
-  const activePause = getActivePause(previous, todayBoundary.date);
-  const schedule = resolveEditedSchedule(input.schedule, {
-    previous: previous.schedule,
-    startDate: input.details.startDate,
-    todayBoundary,
-    countOrigin: {
-      from: activePause ? getPausedPosition(activePause) : boundary,
-      usedDoseCount: activePause?.usedDoseCount ?? countUsedDoses(previous.schedule, versions, records, boundary),
-      records,
-    },
-  });
-  const medication = { ...edited, schedule };
-  return { medication, versions: reviseVersions(versions, medication, boundary) };
-}
-
 /** Returns what saving valid `input` would store. `state` is null for a new medication. */
 export function planMedicationSave(
   input: MedicationInput,
@@ -93,14 +56,4 @@ export function planMedicationSave(
   editStart: EditStart,
 ): MedicationRevision {
   return state === null ? planCreation(input, now) : planEdit(input, state, now, editStart);
-}
-
-/** Returns true when today has a logged dose and `versions` would add another, so the user must pick the start. */
-export function addsDoseAfterLog(state: MedicationState, versions: readonly SlotVersion[]): boolean {
-  const previousDoses = listDisplayDayDoses(state.versions, state.records, state.displayedToday);
-  if (!previousDoses.some(isLogged)) return false;
-  const previousIds = new Set(previousDoses.filter(isOutstanding).map(({ id }) => id));
-  return listDisplayDayDoses(versions, state.records, state.displayedToday).some(
-    (dose) => isOutstanding(dose) && !previousIds.has(dose.id),
-  );
 }

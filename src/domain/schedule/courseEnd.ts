@@ -18,15 +18,16 @@ export function isOccurrenceLogged({ slotId, date }: Occurrence, records: readon
   return records.some((record) => record.slotId === slotId && record.date === date && record.status !== 'pending');
 }
 
-function listUnloggedOccurrences(
+/** Returns the occurrences from `from` on, up to the first unlogged one that exceeds `maxUnloggedCount`. */
+function listCountedOccurrences(
   rules: readonly SlotRule[],
   records: readonly DoseRecord[],
   from: LocalDateTime,
-  maxCount: number,
+  maxUnloggedCount: number,
 ): Occurrence[] {
-  return listOccurrences(rules, from, maxCount + records.length)
-    .filter((occurrence) => !isOccurrenceLogged(occurrence, records))
-    .slice(0, maxCount);
+  const occurrences = listOccurrences(rules, from, maxUnloggedCount + records.length);
+  const firstExcess = occurrences.filter((occurrence) => !isOccurrenceLogged(occurrence, records))[maxUnloggedCount];
+  return firstExcess ? occurrences.slice(0, occurrences.indexOf(firstExcess)) : occurrences;
 }
 
 function getEndOfDate(date: CalendarDate): LocalDateTime {
@@ -52,7 +53,7 @@ export function resolveEnd(
       return getEndOfDate(addDays(anchorDate, end.dayCount - 1));
     case 'doses': {
       const remainingCount = Math.max(0, end.doseCount - usedDoseCount);
-      const lastDose = listUnloggedOccurrences(expandPattern(input, null), records, from, remainingCount).at(-1);
+      const lastDose = listCountedOccurrences(expandPattern(input, null), records, from, remainingCount).at(-1);
       return lastDose ? { date: lastDose.date, time: lastDose.time } : getEndOfDate(addDays(from.date, -1));
     }
   }
@@ -65,7 +66,7 @@ export function countUsedDoses(
   records: readonly DoseRecord[],
   from: LocalDateTime,
 ): number {
-  return end.kind === 'doses'
-    ? end.doseCount - listUnloggedOccurrences(versions, records, from, end.doseCount).length
-    : 0;
+  if (end.kind !== 'doses') return 0;
+  const occurrences = listCountedOccurrences(versions, records, from, end.doseCount);
+  return end.doseCount - occurrences.filter((occurrence) => !isOccurrenceLogged(occurrence, records)).length;
 }

@@ -2,10 +2,12 @@ import type { DoseRecord } from '../dose/dose';
 import type { Medication } from '../medication/medication';
 import type { MedicationState } from '../medication/planSave';
 import { addDays, countDaysBetween, type CalendarDate } from '../time/calendarDate';
-import { getLaterDateTime, type LocalDateTime } from '../time/instant';
+import { getLaterDateTime, isEarlier, type LocalDateTime } from '../time/instant';
 import { getStartOfDate } from './boundary';
 import { countUsedDoses, isOccurrenceLogged, resolveEnd } from './courseEnd';
-import { countsFromAnchor, expandSchedule, getAnchorDateTime } from './expandSchedule';
+import { skipElapsedNight } from './dayOne';
+import { countsFromAnchor, expandPattern, expandSchedule, getAnchorDateTime } from './expandSchedule';
+import { continuesDoseCount } from './resolveSchedule';
 import type { Pause, ResumeMode, Schedule } from './schedule';
 import { listOccurrences } from './slotRule';
 
@@ -25,7 +27,7 @@ function findStopPosition(schedule: Schedule, boundary: LocalDateTime, records: 
   const upcomingDoses = listOccurrences(expandSchedule(schedule), from, schedule.slots.length * 2 + 1);
   const loggedDoses = upcomingDoses.filter((dose) => isOccurrenceLogged(dose, records));
   const lastUsedDose = upcomingDoses[loggedDoses.length - 1];
-  if (lastUsedDose === undefined) return from;
+  if (lastUsedDose === undefined) return skipElapsedNight(schedule, from);
 
   const nextDose = upcomingDoses[loggedDoses.length];
   return nextDose?.date === lastUsedDose.date
@@ -46,7 +48,8 @@ function createPause({ medication, versions, records }: MedicationState, boundar
 function moveSchedule({ medication, records }: MedicationState, pause: Pause, from: LocalDateTime): Schedule {
   const { schedule } = medication;
   if (!countsFromAnchor(schedule)) return schedule;
-  const dayCount = countDaysBetween(getPausedPosition(pause).date, getLaterDateTime(pause.stoppedAt, from).date);
+  const position = isEarlier(pause.stoppedAt, from) ? skipElapsedNight(schedule, from) : pause.stoppedAt;
+  const dayCount = countDaysBetween(getPausedPosition(pause).date, position.date);
   const moved = { ...schedule, anchorDate: addDays(schedule.anchorDate, dayCount) };
   return { ...moved, endsAt: resolveEnd(moved, { from, usedDoseCount: pause.usedDoseCount, records }) };
 }
@@ -66,8 +69,33 @@ export function applyResume(state: MedicationState, mode: ResumeMode, boundary: 
   const { medication } = state;
   const pause = getActivePause(medication, boundary.date);
   if (pause === null) return medication;
-  const startsAt = getLaterDateTime(getStartOfDate(medication.startDate), boundary);
+  const startsAt = getLaterDateTime(medication.schedule.startsAt, boundary);
   const skipsDays = mode === 'keepDates' && pause.startDate < boundary.date;
   const schedule = moveSchedule(state, pause, skipsDays ? pause.stoppedAt : startsAt);
   return { ...medication, pause: null, schedule: { ...schedule, startsAt } };
+}
+
+/**
+ * Returns `pause` with its position and used doses restated for the edited `schedule`. `newCountBoundary` is where an
+ * edit that states a new day 1 takes effect, and null for other edits.
+ */
+export function adaptPause(
+  pause: Pause,
+  schedule: Schedule,
+  { medication: previous, records }: MedicationState,
+  newCountBoundary: LocalDateTime | null,
+): Pause {
+  const countUsed = (from: LocalDateTime): number =>
+    countUsedDoses(schedule, expandPattern(schedule, schedule.endsAt), records, from);
+
+  if (newCountBoundary !== null) {
+    const from = isEarlier(pause.stoppedAt, newCountBoundary) ? pause.stoppedAt : newCountBoundary;
+    const stoppedAt = findStopPosition(schedule, from, records);
+    // The edit states its own dates, which a planned resumption must not move.
+    const resumption = pause.resumption && { ...pause.resumption, mode: 'keepDates' as const };
+    return { ...pause, stoppedAt, usedDoseCount: countUsed(stoppedAt), resumption };
+  }
+  return continuesDoseCount(schedule, previous.schedule)
+    ? pause
+    : { ...pause, usedDoseCount: countUsed(getPausedPosition(pause)) };
 }

@@ -1,8 +1,8 @@
-import { addDays, type CalendarDate } from '../time/calendarDate';
+import type { CalendarDate } from '../time/calendarDate';
 import { getLaterDateTime, isEarlier, type LocalDateTime } from '../time/instant';
-import { isAfterMidnight } from '../time/period';
 import { getStartOfDate } from './boundary';
 import { resolveEnd, type DoseCountOrigin } from './courseEnd';
+import { beginsNewCount, moveEmptyFirstDay, moveFirstDayToRepetition, postponeFirstDay } from './dayOne';
 import { countsFromAnchor, getAnchorDateTime } from './expandSchedule';
 import type { Schedule, ScheduleInput } from './schedule';
 
@@ -13,6 +13,8 @@ interface ScheduleStart {
 
 interface ScheduleEdit extends ScheduleStart {
   previous: Schedule;
+  /** Where the edit takes effect. */
+  boundary: LocalDateTime;
   countOrigin: DoseCountOrigin;
 }
 
@@ -21,43 +23,50 @@ function alignAnchor(input: ScheduleInput, startDate: CalendarDate): ScheduleInp
   return countsFromAnchor(input) ? input : { ...input, anchorDate: startDate };
 }
 
-/** When every time of day 1 is already part of yesterday, day 1 becomes tonight, so that the count loses no dose. */
-function moveEmptyFirstDay(input: ScheduleInput, todayBoundary: LocalDateTime): ScheduleInput {
-  const isFirstDayEmpty =
-    input.anchorDate === todayBoundary.date &&
-    !isAfterMidnight(todayBoundary.time) &&
-    input.slots.length > 0 &&
-    input.slots.every(({ time }) => isAfterMidnight(time));
-  return isFirstDayEmpty && countsFromAnchor(input) ? { ...input, anchorDate: addDays(input.anchorDate, 1) } : input;
-}
-
-function resolveFromAnchor(input: ScheduleInput, startsAt: LocalDateTime, today: CalendarDate): Schedule {
+function resolveEndFromAnchor(
+  input: ScheduleInput,
+  firstDoseAt: LocalDateTime,
+  today: CalendarDate,
+): LocalDateTime | null {
   // A course that began before today has used doses that the app never listed.
-  const from = input.anchorDate < today ? getAnchorDateTime(input) : startsAt;
-  return { ...input, startsAt, endsAt: resolveEnd(input, { from, usedDoseCount: 0, records: [] }) };
+  const from = input.anchorDate < today ? getAnchorDateTime(input) : firstDoseAt;
+  return resolveEnd(input, { from, usedDoseCount: 0, records: [] });
 }
 
 export function resolveNewSchedule(
-  input: ScheduleInput,
+  statedInput: ScheduleInput,
   { startDate, todayBoundary }: ScheduleStart,
   shouldFillEarlierDays: boolean,
 ): Schedule {
   const start = getStartOfDate(startDate);
   const startsAt = shouldFillEarlierDays ? start : getLaterDateTime(start, todayBoundary);
-  return resolveFromAnchor(moveEmptyFirstDay(alignAnchor(input, startDate), startsAt), startsAt, todayBoundary.date);
+  const input = moveEmptyFirstDay(alignAnchor(statedInput, startDate), startsAt);
+  return { ...input, startsAt, endsAt: resolveEndFromAnchor(input, startsAt, todayBoundary.date) };
+}
+
+/** Returns true when the doses that `previous` has used count toward the total of `input`. */
+export function continuesDoseCount(input: ScheduleInput, previous: ScheduleInput): boolean {
+  return (
+    previous.end.kind === 'doses' &&
+    previous.anchorDate === input.anchorDate &&
+    previous.firstDoseTime === input.firstDoseTime
+  );
 }
 
 export function resolveEditedSchedule(editedInput: ScheduleInput, edit: ScheduleEdit): Schedule {
-  const { previous, startDate, todayBoundary, countOrigin } = edit;
-  const input = alignAnchor(editedInput, startDate);
+  const { previous, startDate, todayBoundary, boundary, countOrigin } = edit;
+  const today = todayBoundary.date;
   const trackedSince = isEarlier(previous.startsAt, todayBoundary) ? previous.startsAt : todayBoundary;
   const startsAt = getLaterDateTime(getStartOfDate(startDate), trackedSince);
 
-  const continuesDoseCount =
-    previous.end.kind === 'doses' &&
-    previous.anchorDate === input.anchorDate &&
-    previous.firstDoseTime === input.firstDoseTime;
-  if (!continuesDoseCount) return resolveFromAnchor(input, startsAt, todayBoundary.date);
+  if (beginsNewCount(editedInput, previous)) {
+    const input = postponeFirstDay(editedInput, today, boundary);
+    return { ...input, startsAt, endsAt: resolveEndFromAnchor(input, getLaterDateTime(startsAt, boundary), today) };
+  }
+  const input = moveFirstDayToRepetition(alignAnchor(editedInput, startDate), previous, countOrigin.from.date);
+  if (!continuesDoseCount(input, previous)) {
+    return { ...input, startsAt, endsAt: resolveEndFromAnchor(input, startsAt, today) };
+  }
 
   const from = getLaterDateTime(countOrigin.from, startsAt);
   const endsAt = resolveEnd(input, { ...countOrigin, from });
