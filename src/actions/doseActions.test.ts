@@ -22,6 +22,15 @@ describe('logDoses', () => {
     expect(results.map((changes) => changes.length)).toEqual([1, 0]);
   });
 
+  it('logs one of two doses that DST puts at the same instant', async () => {
+    const { services } = await setUp('2027-02-01T08:00', { times: ['02:30', '03:30'] });
+    services.clock.setNow('2027-03-14T03:30');
+
+    const changes = await logDoses(services, await getDoses(services, '2027-03-14'), { status: 'taken' });
+
+    expect(changes).toHaveLength(1);
+  });
+
   it('sets late within the threshold when asked to', async () => {
     const { services, dose, getRecord } = await setUp('2027-02-01T08:10');
 

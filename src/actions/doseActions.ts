@@ -60,11 +60,16 @@ async function writeOutcome(
   outcome: DoseOutcome,
   now: Instant,
 ): Promise<DoseChange> {
-  await checkEditable(sql, facts, now);
   const newRecord = createRecord(facts, outcome, previousRecord, now);
+  await checkEditable(sql, facts, now);
   const record = newRecord.status === 'pending' && newRecord.note === '' ? null : newRecord;
   await writeRecord(sql, facts.id, record);
   return { doseId: facts.id, previousRecord, record };
+}
+
+/** Two slots of one medication share an instant when DST moves one onto the other. */
+function isSimultaneous(record: DoseRecord | null, dose: DoseFacts): boolean {
+  return record?.medicationId === dose.medicationId && record.scheduledAt === dose.scheduledAt;
 }
 
 /** Logs those of `references` that are still scheduled and unlogged, so a repeated call changes nothing. */
@@ -81,6 +86,7 @@ export function logDoses(
     for (const reference of references) {
       const dose = await readDose(sql, reference);
       if (dose === null || !isOutstanding(dose)) continue;
+      if (changes.some(({ record }) => isSimultaneous(record, dose))) continue;
       const status =
         log.status === 'taken' ? getIntakeStatus(dose.scheduledAt, takenAt, lateThresholdMinutes) : log.status;
       changes.push(await writeOutcome(sql, dose, dose.record, { status, takenAt, note: dose.record?.note ?? '' }, now));

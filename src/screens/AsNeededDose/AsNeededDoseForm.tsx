@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { deleteAsNeededDose, saveAsNeededDose, type DoseChange } from '../../actions/doseActions';
 import { Banner } from '../../components/Banner';
@@ -22,6 +21,7 @@ import { MedicationReference } from '../doses/MedicationReference';
 import { NoteField } from '../doses/NoteField';
 import { TakenAtFields } from '../doses/TakenAtFields';
 import { useDoseFeedback } from '../doses/useDoseFeedback';
+import { useDoseSubmission } from '../doses/useDoseSubmission';
 import { describeExceededLimit } from './describeExceededLimit';
 import { parseDoseQuantity, QuantityCard } from './QuantityCard';
 
@@ -36,6 +36,7 @@ export function AsNeededDoseForm({ doseId, subject, initialRecord }: AsNeededDos
   const navigation = useNavigation();
   const dialog = useDialog();
   const feedback = useDoseFeedback();
+  const submission = useDoseSubmission();
   const now = useNow();
   const { medication } = subject;
 
@@ -75,15 +76,19 @@ export function AsNeededDoseForm({ doseId, subject, initialRecord }: AsNeededDos
     navigation.goBack();
   }
 
-  const save = useMutation({
-    async mutationFn() {
-      const result = parseDoseQuantity(quantityText);
-      const takenAt = chosenTakenAt ?? services.clock.getNow();
-      if (!result.isValid || !(await confirmLimits(takenAt))) return;
-      const input = { id: doseId, medicationId: medication.id, quantity: result.quantity, takenAt, note };
-      finishWith(await saveAsNeededDose(services, input));
-    },
-  });
+  async function saveDose(): Promise<boolean> {
+    const result = parseDoseQuantity(quantityText);
+    const takenAt = chosenTakenAt ?? services.clock.getNow();
+    if (!result.isValid || !(await confirmLimits(takenAt))) return false;
+    const input = { id: doseId, medicationId: medication.id, quantity: result.quantity, takenAt, note };
+    finishWith(await saveAsNeededDose(services, input));
+    return true;
+  }
+
+  async function deleteDose(): Promise<boolean> {
+    finishWith(await deleteAsNeededDose(services, doseId));
+    return true;
+  }
 
   const usage =
     record === null && intakeTimesQuery.data && describeUsage(medication.asNeeded, intakeTimesQuery.data, now);
@@ -92,8 +97,15 @@ export function AsNeededDoseForm({ doseId, subject, initialRecord }: AsNeededDos
     <FormScreen
       title={record === null ? 'Log a dose' : 'Dose'}
       onCancel={() => navigation.goBack()}
-      submitCount={save.submittedAt}
-      footer={<DoseFormFooter label={label} error={save.error} isBusy={save.isPending} onPress={() => save.mutate()} />}
+      submitCount={submission.submittedAt}
+      footer={
+        <DoseFormFooter
+          label={label}
+          error={submission.error}
+          isBusy={submission.isPending}
+          onPress={() => submission.submit(saveDose)}
+        />
+      }
     >
       <DoseHero subject={subject} title={record ?? medication} details={['As needed']} />
       {usage && <Banner title={usage[0]} text={usage[1]} />}
@@ -102,11 +114,7 @@ export function AsNeededDoseForm({ doseId, subject, initialRecord }: AsNeededDos
       <NoteField note={note} onChange={setNote} />
       <MedicationReference subject={subject} />
       {record !== null && (
-        <Button
-          label="Delete dose"
-          variant="destructive"
-          onPress={() => void deleteAsNeededDose(services, doseId).then(finishWith, feedback.showFailure)}
-        />
+        <Button label="Delete dose" variant="destructive" onPress={() => submission.submit(deleteDose)} />
       )}
     </FormScreen>
   );

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { updateDose } from '../../actions/doseActions';
 import { Banner } from '../../components/Banner';
@@ -17,6 +16,7 @@ import { DoseFormFooter } from '../doses/DoseFormFooter';
 import { NoteField } from '../doses/NoteField';
 import { TakenAtFields } from '../doses/TakenAtFields';
 import { useDoseFeedback } from '../doses/useDoseFeedback';
+import { useDoseSubmission } from '../doses/useDoseSubmission';
 import { StatusPicker } from './StatusPicker';
 
 interface DoseFormProps {
@@ -30,6 +30,7 @@ export function DoseForm({ dose, isEarlierDay, header, reference }: DoseFormProp
   const services = useServices();
   const navigation = useNavigation();
   const feedback = useDoseFeedback();
+  const submission = useDoseSubmission();
   const { lateThresholdMinutes } = useSettings();
 
   // Only the changes are state, so a log made from a notification meanwhile is shown and not overwritten.
@@ -60,18 +61,17 @@ export function DoseForm({ dose, isEarlierDay, header, reference }: DoseFormProp
     else setChanges({ ...changes, status: newStatus, takenAt: instant });
   }
 
-  const save = useMutation({
-    async mutationFn() {
-      if (hasChanges) {
-        const isNewLog = status !== 'pending' && (!isLogged(dose) || takenAt !== stored.takenAt);
-        const loggedAt = (isIntakeStatus(status) ? takenAt : null) ?? services.clock.getNow();
-        if (isNewLog && !(await feedback.confirmIfEarly(dose.scheduledAt, loggedAt))) return;
-        feedback.showUndo([await updateDose(services, dose, { status, takenAt, note })]);
-      }
-      allowLeaving();
-      navigation.goBack();
-    },
-  });
+  async function saveDose(): Promise<boolean> {
+    if (hasChanges) {
+      const isNewLog = status !== 'pending' && (!isLogged(dose) || takenAt !== stored.takenAt);
+      const loggedAt = (isIntakeStatus(status) ? takenAt : null) ?? services.clock.getNow();
+      if (isNewLog && !(await feedback.confirmIfEarly(dose.scheduledAt, loggedAt))) return false;
+      feedback.showUndo([await updateDose(services, dose, { status, takenAt, note })]);
+    }
+    allowLeaving();
+    navigation.goBack();
+    return true;
+  }
 
   const isPastThreshold =
     takenAt !== null && getIntakeStatus(dose.scheduledAt, takenAt, lateThresholdMinutes) === 'late';
@@ -79,8 +79,15 @@ export function DoseForm({ dose, isEarlierDay, header, reference }: DoseFormProp
     <FormScreen
       title="Dose"
       onCancel={() => navigation.goBack()}
-      submitCount={save.submittedAt}
-      footer={<DoseFormFooter label="Save" error={save.error} isBusy={save.isPending} onPress={() => save.mutate()} />}
+      submitCount={submission.submittedAt}
+      footer={
+        <DoseFormFooter
+          label="Save"
+          error={submission.error}
+          isBusy={submission.isPending}
+          onPress={() => submission.submit(saveDose)}
+        />
+      }
     >
       {header}
       {!dose.isScheduled && !isLogged(dose) && (
