@@ -25,6 +25,7 @@ const EmptyScreen = () => null;
 export async function renderEditor({ stored, other, prefill, prepare, ...serviceOptions } = {}) {
   const services = createPhoneServices(serviceOptions);
   await services.notifications.requestPermission();
+  await services.notifications.requestExactAlarms();
   const personId = await addPerson(services);
   await prepare?.(services);
   if (other) await addMedication(services, personId, other);

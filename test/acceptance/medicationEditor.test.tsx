@@ -25,6 +25,7 @@ async function openNewMedication() {
 async function openLisinopril(prepare = async () => undefined) {
   const app = await openProfile('2027-02-01T09:00', async (services, personId) => {
     await services.notifications.requestPermission();
+    await services.notifications.requestExactAlarms();
     await addMedication(services, personId);
     await prepare(services);
   });

@@ -22,7 +22,7 @@ const EDIT_START_QUESTION = {
   cancelLabel: 'Keep editing',
   options: [
     { value: 'tomorrow', label: 'Start tomorrow' },
-    { value: 'today', label: 'Start today' },
+    { value: 'today', label: 'Start today', isDestructive: true },
   ],
 } as const;
 

@@ -10,6 +10,7 @@ import { Text } from '../../components/Text';
 import type { CatalogEntry } from '../../domain/catalog/catalogMatch';
 import { formatStrength } from '../../domain/medication/quantity';
 import { SPACING } from '../../theme/layout';
+import { useTheme } from '../../theme/theme';
 import { createCatalogChoice, describeEntry, groupProducts, type CatalogChoice } from './catalogChoice';
 
 interface CatalogResultRowProps {
@@ -21,6 +22,7 @@ interface CatalogResultRowProps {
 
 /** A result that expands to its strengths. A result without products is chosen at once. */
 export function CatalogResultRow({ entry, isExpanded, onToggle, onChoose }: CatalogResultRowProps): ReactElement {
+  const { isLargeText } = useTheme();
   const description = describeEntry(entry);
   const chooseName = (): void => onChoose(createCatalogChoice(entry));
   const rowProps = { title: entry.name, subtitle: description, accessibilityLabel: `${entry.name}, ${description}` };
@@ -32,7 +34,7 @@ export function CatalogResultRow({ entry, isExpanded, onToggle, onChoose }: Cata
         {...rowProps}
         titleWeight="bold"
         aria-expanded={isExpanded}
-        trailing={<Icon icon={isExpanded ? ChevronUp : ChevronDown} color="textSecondary" />}
+        trailing={!isLargeText && <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="textSecondary" />}
         onPress={onToggle}
       />
       {isExpanded && (

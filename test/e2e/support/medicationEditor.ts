@@ -1,6 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-export interface SlotEntry {
+interface SlotEntry {
   /** `HH:mm`. */
   time: string;
   quantity?: string;

@@ -32,7 +32,7 @@ export function KindPicker({ value, onChange }: KindPickerProps): ReactElement {
   const otherKind = OTHER_KINDS.find(({ kind }) => kind === value);
   return (
     <>
-      <SegmentedControl
+      <SegmentedControl<Kind | 'other'>
         label="Kind of schedule"
         options={SEGMENTS}
         value={otherKind ? 'other' : value}

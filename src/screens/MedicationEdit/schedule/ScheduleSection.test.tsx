@@ -122,6 +122,18 @@ describe('kinds', () => {
     expect(await listQuantities(editor.services, '2027-01-11', '2027-01-20')).toEqual([4, 4, 3, 2, 1, 1]);
   });
 
+  it('marks the current step of a taper', async () => {
+    const steps = [4, 3].map((quantity) => ({ quantity, dayCount: 2 }));
+
+    await renderEditor({ stored: { ageDayCount: 3, schedule: { pattern: { kind: 'taper', steps } } } });
+
+    expect(screen.getAllByText(/^(Step \d|Now)$/).map(({ props }) => props.children)).toEqual([
+      'Step 1',
+      'Step 2',
+      'Now',
+    ]);
+  });
+
   it('stores an as-needed rule beside the schedule', async () => {
     const editor = await renderNamedEditor();
 

@@ -8,6 +8,7 @@ import { SwitchRow } from '../../../components/SwitchRow';
 import { useDateFormatter } from '../../../components/useDateFormatter';
 import type { PatternValues } from '../../../domain/editor/editorValues';
 import { listTypedStepDates } from '../../../domain/editor/listTypedStepDates';
+import { getMedicationStatus } from '../../../domain/medication/medication';
 import { formatStepDates } from '../../../domain/overview/taperTimeline';
 import { MAX_TAPER_STEP_COUNT } from '../../../domain/schedule/scheduleSchema';
 import type { CalendarDate } from '../../../domain/time/calendarDate';
@@ -19,7 +20,8 @@ import { TaperStepRow } from './TaperStepRow';
 export function TaperSteps(props: ScheduleProps & { anchorDate: CalendarDate }): ReactElement {
   const { schedule, onChange, getError, anchorDate } = props;
   const { steps, isLastStepOpenEnded } = schedule.pattern;
-  const { today } = useEditorSession().context;
+  const { today, stored } = useEditorSession().context;
+  const isActive = stored === null || getMedicationStatus(stored, today) === 'active';
   const formatter = useDateFormatter();
   const datedSteps = listTypedStepDates(schedule.pattern, anchorDate);
   const changePattern = (changes: Partial<PatternValues>): void =>
@@ -38,7 +40,10 @@ export function TaperSteps(props: ScheduleProps & { anchorDate: CalendarDate }):
               unit={schedule.unit}
               dates={datedStep && formatStepDates(datedStep, formatter)}
               isCurrent={
-                datedStep !== undefined && datedStep.firstDate <= today && today <= (datedStep.lastDate ?? today)
+                isActive &&
+                datedStep !== undefined &&
+                datedStep.firstDate <= today &&
+                today <= (datedStep.lastDate ?? today)
               }
               isOpenEnded={isLastStepOpenEnded && index === steps.length - 1}
               errors={{
