@@ -117,7 +117,7 @@ describe('Restore', () => {
   });
 
   it("opens Today with the backup's doses and reschedules the reminders", async () => {
-    services.notificationSystem.setPermissions({ notifications: 'granted' });
+    services.notificationSystem.setPermissions({ notifications: 'granted', canScheduleExactAlarms: true });
     const app = await chooseFile(await createOtherPhoneBackup());
 
     await press('Restore this backup');

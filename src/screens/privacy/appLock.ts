@@ -3,7 +3,7 @@ import type { AuthenticationResult } from '../../services/authenticator';
 import type { Services } from '../../services/services';
 
 /** `failed` is locked after an attempt that the system rejected. */
-export type LockStatus = 'unlocked' | 'locked' | 'failed';
+type LockStatus = 'unlocked' | 'locked' | 'failed';
 
 export interface AppLock {
   /** The given services, with each call that opens a system screen tracked. */
