@@ -1,5 +1,5 @@
 import { NUMBER_WORDS } from './directions/numbers';
-import { hasPhrase } from './directions/phrase';
+import { hasFrequency, hasPhrase, type Phrase } from './directions/phrase';
 import { readPhrases } from './directions/readPhrases';
 import { UNITS_BY_WORD } from './directions/units';
 import type { DirectionsLine } from './fields/findDirections';
@@ -96,9 +96,15 @@ function lacksPluralEnding(words: readonly string[]): boolean {
   return toPattern(count) === '#' && count !== '1' && count !== 'one' && /^(?:hour|day|time|week)$/.test(noun);
 }
 
+/** Returns true for as-needed directions with no limit and a break where "daily" usually stands. */
+function canHideFrequency(lines: readonly DirectionsLine[], phrases: readonly Phrase[]): boolean {
+  const hasBreak = /\bmouth\nas needed/i.test(lines.map(({ text }) => text).join('\n'));
+  return hasBreak && !hasFrequency(phrases) && !hasPhrase(phrases, 'dailyLimit');
+}
+
 /** Returns true when `text` begins a limit on doses that cannot be read to its end. */
-function hasUnfinishedLimit(text: string): boolean {
-  return LIMIT_WORD.test(text) && !/week|month/i.test(text) && !hasPhrase(readPhrases(text), 'dailyLimit', 'duration');
+function hasUnfinishedLimit(text: string, phrases: readonly Phrase[]): boolean {
+  return LIMIT_WORD.test(text) && !/week|month/i.test(text) && !hasPhrase(phrases, 'dailyLimit', 'duration');
 }
 
 function isLineCut(line: DirectionsLine, nextLine: DirectionsLine | undefined): boolean {
@@ -155,7 +161,9 @@ export function endsInsideLabelWord(text: string): boolean {
  */
 export function areDirectionsCutOff(lines: readonly DirectionsLine[], cutLines: readonly LabelLine[]): boolean {
   const text = lines.map((line) => line.text).join(' ');
-  if (text.split('(').length !== text.split(')').length || hasUnfinishedLimit(text)) return true;
+  if (text.split('(').length !== text.split(')').length) return true;
+  const phrases = readPhrases(text);
+  if (hasUnfinishedLimit(text, phrases) || canHideFrequency(lines, phrases)) return true;
   const visibleWidth = Math.min(...cutLines.map((line) => line.text.length)) - WIDTH_MARGIN;
   return lines.some((line, index) => {
     const nextLine = lines[index + 1];

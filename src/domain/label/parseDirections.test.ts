@@ -78,6 +78,8 @@ describe('times of day', () => {
     ['1 tab at 0700 and 1900', ['07:00', '19:00']],
     ['1 tab daily at 20:30', ['20:30']],
     ['1 patch every morning, remove at bedtime', ['morning']],
+    ['1 patch every morning and remove every evening', ['morning']],
+    ['1 tab daily, best if taken at night', ['night']],
   ])('reads "%s" as %j', (text, times) => {
     expect(parseDirections(text).dosages).toEqual([
       { quantity: 1, timing: { kind: 'times', times }, weekdayMask: EVERY_DAY },
@@ -208,6 +210,8 @@ describe('text that cannot change the schedule', () => {
     '1 tab twice daily, discard 30 days after opening',
     '1 tab twice daily no further refills until seen in 3 months',
     '1 tab twice daily, refill as needed',
+    '1 tab twice daily with at least 8 ounces (large glass) of water',
+    '1 tab twice daily, office visit required for additional refills',
     '1 tab twice daily, crush if needed',
     '1 tab twice daily, stop atenolol',
     '1 tab twice daily for 7 days, 14 tablets',

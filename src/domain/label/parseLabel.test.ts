@@ -86,6 +86,13 @@ describe('the name and strength', () => {
     });
   });
 
+  it.each([
+    ['LEVOTHYROXINE 50 M', true],
+    ['LEVOTHYROXINE 50 MCG', false],
+  ])('gives %s the flag isUnitInferred: %s', (line, isUnitInferred) => {
+    expect(parseWith({ medication: [line] }).strength).toMatchObject({ value: '50 mcg', isUnitInferred });
+  });
+
   it('gives no strength for a number that may have lost a digit', () => {
     expect(parseWith({ medication: ['TOPIRAMATE 25', 'MFG ACME'] }).strength).toBeNull();
   });
@@ -176,6 +183,7 @@ describe('a cut-off label', () => {
     ['a lost count', { directions: ['TAKE 1 TABLET BY MOUTH', 'TIMES DAILY AS NEEDED'] }],
     ['a lost digit', { directions: ['TAKE 5 ML DAILY FOR 1', 'DAYS'] }],
     ['a lost plural ending', { directions: ['TAKE 1 TABLET EVERY 12 HOUR', 'WITH FOOD'] }],
+    ['a break where "daily" would stand', { directions: ['TAKE 1 TABLET BY MOUTH', 'AS NEEDED FOR SWELLING'] }],
     ['a partial limit', { directions: ['TAKE 1 TABLET AS NEEDED.', 'DO NOT EXCEED 5 TABLETS IN 2', 'HOURS'] }],
     ['a dangling preposition', { directions: ['TAKE 1 TABLET BY', 'TWICE DAILY'] }],
     ['a lost start of a line', { directions: ['TAKE 1 TABLET BY', 'OUTH TWICE DAILY'] }],

@@ -24,6 +24,8 @@ export interface NameField extends LabelField<string> {
 export interface StrengthField extends LabelField<string> {
   /** True when the catalog lists strengths for this medication and `value` is not among them. */
   isUnlisted: boolean;
+  /** True when the unit is garbled or cut off, and is the only one that the catalog lists with that number. */
+  isUnitInferred: boolean;
   listedStrengths: string[];
 }
 

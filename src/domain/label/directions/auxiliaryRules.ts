@@ -16,7 +16,7 @@ export const AUXILIARY_RULES: PhraseRule[] = [
   ),
   createMarkerRule(
     'neutral',
-    'daytime (?:sleepiness|fatigue|drowsiness)|single episode|pain exception|allow (?:it )?to dissolve',
+    'daytime (?:sleepiness|fatigue|drowsiness)|single episode|pain exception|allow (?:it )?to dissolve|(?:works )?best (?:if |when )?taken',
   ),
   createMarkerRule(
     'preposition',
@@ -24,7 +24,7 @@ export const AUXILIARY_RULES: PhraseRule[] = [
   ),
   createMarkerRule(
     'advice',
-    '(?:then )?(?:remove|wash|rinse)(?: (?:the )?patch| it)?(?: off)? (?:(?:in|the next) (?:the )?(?:morning|am|evening)|(?:at|before) (?:bedtime|bed|night))',
+    '(?:then )?(?:remove|wash|rinse)(?: (?:the )?patch| it)?(?: off)? (?:(?:in|the next|every|each) (?:the )?(?:morning|am|evening|night)|(?:at|before) (?:bedtime|bed|night))',
   ),
   createMarkerRule('negation', 'no (?:alcohol|etoh|driving|grapefruit|dairy|substitutions?)'),
   createMarkerRule('blocker', 'do not (?:take|use|give)(?: (?:it|this|medication|medicine))*(?= [.] | $| for )'),

@@ -43,7 +43,7 @@ export const LIMIT_RULES: PhraseRule[] = [
 export const DOSE_RULES: PhraseRule[] = [
   createMarkerRule(
     'preposition',
-    `(?:with|in|into) (?:at least |a |about )?${RANGE} (?:- )?(?:fl )?(?:oz|ounces?|ml|cups?|glass|glasses|full glass)(?: (?:of|bag|glass|water|liquid|fluid|juice|milk|beverage))`,
+    `(?:with|in|into) (?:at least |a |about )?${RANGE} (?:- )?(?:fl )?(?:oz|ounces?|ml|cups?|glass|glasses|full glass)(?: (?:a |large |full )*(?:of|bag|glass|water|liquid|fluid|juice|milk|beverage))`,
   ),
   createMarkerRule('neutral', `${STRENGTH} / (?:${NUMBER} )?(?:${UNIT}|hour|act)|${NUMBER} %`),
   createMarkerRule('neutral', String.raw`[\d.]+/[\d./]+ (?:mg|mcg)`),
@@ -62,6 +62,8 @@ export const DOSE_RULES: PhraseRule[] = [
     'neutral',
     `(?:to equal|to make|total(?: dose)?(?: of)?)(?<=${FREQUENCY_WORD} .*) [\\d.]+ (?:mg|mcg) (?:daily|per day|a day)(?= [.] | $)`,
   ),
+  // One capsule of powder is emptied in two breaths.
+  createMarkerRule('neutral', '(?:using|via|in) 2 inhalations(?<=capsule .*)'),
   // A length of ointment is no count.
   createMarkerRule('neutral', `(?:a )?${RANGE} (?:- )?(?:inch|inches|cm)(?: (?:ribbon|strip))?`),
   createMarkerRule('blocker', 'at (?:most|least)'),

@@ -6,8 +6,8 @@ import { EVENT_WORDS, SCHEDULE_WORD_FORM, SCHEDULE_WORDS } from './vocabulary';
 const PHARMACY_OPENERS = [
   '(?:no (?:further |more |additional |future )|last |final |courtesy |further |future )(?:refills?|fills?)',
   '(?:needs?|needed|must (?:have|make|keep|schedule)|schedule|make|keep|(?:over)?due for)(?: (?:a|an|your|annual|yearly|fasting))? (?:appointment|appt|office|visit|labs?|blood work|follow|physical|to (?:be seen|schedule|make))',
-  '(?:appointment|appt|office visit|labs?) (?:is |are )?(?:needed|due)',
-  'must be seen|follow (?:- )?up|do not fill|fill (?=\\d|on |after )[^ ]+|daw|(?:brand |name )+(?:medically needed|only)',
+  '(?:appointment|appt|visit|labs?) (?:is |are )?(?:needed|due)',
+  'must be seen|follow (?:- )?up|do not fill|fill(?= \\d| on | after )|daw|(?:brand |name )+(?:medically needed|only)',
   '(?:may|can|ok to|okay to) (?:substitute|sub|dispense|fill|interchange)',
 ];
 
@@ -58,7 +58,7 @@ function createNotePattern(openers: string[], extraWords: string[] = []): string
 /** Notes on other subjects. They may hold numbers and schedule words, as "discard 28 days after opening" does. */
 export const NOTE_RULES: PhraseRule[] = [
   createMarkerRule('advice', createNotePattern(CONDITIONAL_OPENERS, ['if(?! needed)', 'when(?! needed)', 'no', 'not'])),
-  createMarkerRule('advice', createNotePattern([...PHARMACY_OPENERS, ...CARE_OPENERS])),
+  createMarkerRule('advice', createNotePattern([...PHARMACY_OPENERS, ...CARE_OPENERS], ['additional refills?'])),
   createMarkerRule('negation', createNotePattern(PROHIBITION_OPENERS)),
   createMarkerRule('advice', `(?:must|to|should) last ${NUMBER} days|refills? (?:as|if) needed`),
   createMarkerRule(
@@ -72,6 +72,7 @@ export const NOTE_RULES: PhraseRule[] = [
     'advice',
     `prime(?: the)?(?: pen| needle)? with ${NUMBER} units|replaces? [a-z]+ ${NUMBER} (?:mg|mcg)`,
   ),
+  createMarkerRule('advice', `allow (?:at least )?${RANGE} hours (?:for|of|to) sleep`),
   createMarkerRule('advice', 'skip(?:ping)? (?:the )?(?:placebos?|inactive)(?: pills| tablets| week)?'),
   createMarkerRule(
     'neutral',

@@ -1,3 +1,4 @@
+import { minutesInDay } from 'date-fns/constants';
 import { EVERY_DAY, listWeekdays, type WeekdayMask } from '../../time/weekdays';
 import { countTimesPerDay, type DailyTiming, type Dosage, type Recurrence } from '../parsedDirections';
 import type { Clause } from './clauses';
@@ -19,7 +20,7 @@ function listDayIntervals(phrases: readonly Phrase[]): number[] {
   const dayCounts = phrases.flatMap((phrase) => {
     if (phrase.kind === 'dayInterval') return [phrase.dayCount];
     if (phrase.kind === 'timesPerWeek') return [7];
-    return phrase.kind === 'minuteInterval' ? [Math.max(1, phrase.minutes.min / (24 * 60))] : [];
+    return phrase.kind === 'minuteInterval' ? [Math.max(1, phrase.minutes.min / minutesInDay)] : [];
   });
   return [...new Set(dayCounts)];
 }

@@ -53,13 +53,19 @@ function createStrengthField(
   if (strength) {
     const isListed = listedStrengths.some((listed) => matchesListedStrength(strength.value, listed));
     const isUnlisted = listedStrengths.length > 0 && !isListed;
-    return { value: strength.value, sourceLines: strength.line.sourceLines, isUnlisted, listedStrengths };
+    return {
+      value: strength.value,
+      sourceLines: strength.line.sourceLines,
+      isUnlisted,
+      isUnitInferred: false,
+      listedStrengths,
+    };
   }
   // The catalog supplies only the unit, and only when the line shows that the number is complete.
   const isAmountComplete = damagedAmount !== null && !line.text.endsWith(damagedAmount);
   const [value, ...others] = listedStrengths.filter((listed) => listed.replace(/ [a-z]+$/i, '') === damagedAmount);
   if (!isAmountComplete || value === undefined || others.length > 0) return null;
-  return { value, sourceLines: line.sourceLines, isUnlisted: false, listedStrengths };
+  return { value, sourceLines: line.sourceLines, isUnlisted: false, isUnitInferred: true, listedStrengths };
 }
 
 /** Returns a release marker that is printed after the strength, as in "300MG ER CAPSULE". */
@@ -80,7 +86,13 @@ function findStrengthAlone(lines: readonly LabelLine[]): LabelMedication {
   const line = lines.find(({ text }) => findStrength(text) && hasFormWord(text));
   const strength = line && findStrength(line.text);
   if (!strength) return { name: null, strength: null, entry: null, lines: [] };
-  const field = { value: strength.value, sourceLines: line.sourceLines, isUnlisted: false, listedStrengths: [] };
+  const field = {
+    value: strength.value,
+    sourceLines: line.sourceLines,
+    isUnlisted: false,
+    isUnitInferred: false,
+    listedStrengths: [],
+  };
   return { name: null, strength: field, entry: null, lines: [line] };
 }
 
