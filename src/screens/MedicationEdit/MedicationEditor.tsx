@@ -51,8 +51,8 @@ export function MedicationEditor({ title, initialValues, isRestored }: Medicatio
     context,
     hasUnsavedChanges: (values) => startsUnsaved || JSON.stringify(values) !== JSON.stringify(initialValues),
   });
-  useDiscardGuard(startsUnsaved || isDirty, draft);
-  const { mutate: save, isPending } = useSaveMedication(stored === null, draft);
+  const allowLeaving = useDiscardGuard(startsUnsaved || isDirty, draft);
+  const { mutate: save, isPending } = useSaveMedication(stored === null, draft, allowLeaving);
 
   async function confirmMarkPast(submission: Submission): Promise<void> {
     const isConfirmed = await dialog.confirm({

@@ -27,7 +27,11 @@ const EDIT_START_QUESTION = {
 } as const;
 
 /** Saves the medication and leaves the editor. The editor stays open when the user cancels the start question. */
-export function useSaveMedication(isNew: boolean, draft: DraftAutosave): UseMutationResult<void, Error, SaveRequest> {
+export function useSaveMedication(
+  isNew: boolean,
+  draft: DraftAutosave,
+  allowLeaving: () => void,
+): UseMutationResult<void, Error, SaveRequest> {
   const services = useServices();
   const navigation = useNavigation();
   const dialog = useDialog();
@@ -50,6 +54,7 @@ export function useSaveMedication(isNew: boolean, draft: DraftAutosave): UseMuta
       if (!draft.isOpen() || !(await saveWithStart(request))) return;
       const { id, details, schedule } = request.input;
       if (request.shouldMarkPast) await markMedicationPast(services, id);
+      allowLeaving();
       await draft.close();
       services.device.playHaptic('success');
       if (!request.shouldMarkPast && details.areRemindersOn && schedule.slots.length > 0) await promptForReminders();
