@@ -5,10 +5,11 @@ import { ServicesContext } from '../src/services/ServicesContext';
 import { ThemeProvider } from '../src/theme/ThemeProvider';
 import { FAKE_VIEWS } from './fakes/views';
 
-const SERVICES = {
-  device: { getLocale: () => ({ regionCode: 'US', uses24HourClock: false, firstWeekday: 0 }) },
-  views: FAKE_VIEWS,
+export const COMPONENT_DEVICE = {
+  getLocale: () => ({ regionCode: 'US', uses24HourClock: false, firstWeekday: 0 }),
+  moveScreenReaderFocus: () => undefined,
 };
+const SERVICES = { device: COMPONENT_DEVICE, views: FAKE_VIEWS };
 
 /** The providers that shared components need, without a database or a navigator. */
 export function ComponentProviders({ children }) {

@@ -51,6 +51,7 @@ export function createBrowserDevice(
     createId: () => crypto.randomUUID(),
     getLocale: () => locale,
     playHaptic: () => undefined,
+    moveScreenReaderFocus: () => undefined,
     async callPhoneNumber(phoneNumber) {
       await showSystemSheet({ title: `Call ${phoneNumber}`, message: 'A phone starts the call here.' });
     },

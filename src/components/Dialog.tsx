@@ -5,10 +5,10 @@ import { createStyles } from '../theme/createStyles';
 import { SHADOWS, SPACING } from '../theme/layout';
 import { Button } from './Button';
 import { ContainerContext } from './ContainerContext';
+import { ModalHeading } from './ModalHeading';
 import { ModalLayer } from './ModalLayer';
 import { Reveal } from './Reveal';
 import { Text } from './Text';
-import { useAnnouncement } from './useAnnouncement';
 
 export interface DialogButton {
   label: string;
@@ -26,15 +26,12 @@ export interface DialogProps {
 export function Dialog({ title, message, buttons, onDismiss }: DialogProps): ReactElement {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-  useAnnouncement(title);
   return (
     <ModalLayer role="alertdialog" label={title} onDismiss={onDismiss}>
       <View style={[styles.container, { marginTop: top, marginBottom: bottom }]}>
         <Reveal distance={SPACING.md} style={styles.panel}>
           <ScrollView contentContainerStyle={styles.content}>
-            <Text role="heading" variant="heading">
-              {title}
-            </Text>
+            <ModalHeading title={title} />
             {message !== undefined && <Text color="textSecondary">{message}</Text>}
             <View style={styles.buttons}>
               <ContainerContext value="card">

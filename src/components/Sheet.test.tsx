@@ -2,7 +2,7 @@ import { NavigationContext } from '@react-navigation/native';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
-import { renderComponent } from '../../test/renderComponent';
+import { COMPONENT_DEVICE, renderComponent } from '../../test/renderComponent';
 import { Button } from './Button';
 import { useDialog } from './DialogProvider';
 import { Sheet } from './Sheet';
@@ -49,6 +49,14 @@ it("renders its content with the screen's current state", () => {
   fireEvent.changeText(screen.getByLabelText('Note'), 'With food');
 
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('With food');
+});
+
+it("moves the screen reader's focus to its heading", () => {
+  const moveFocus = jest.spyOn(COMPONENT_DEVICE, 'moveScreenReaderFocus');
+
+  openSheet();
+
+  expect(moveFocus.mock.calls.map(([view]) => view.props.role)).toEqual(['heading']);
 });
 
 it('stays open beneath a dialog', () => {

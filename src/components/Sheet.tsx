@@ -7,10 +7,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../theme/createStyles';
 import { SCREEN_MARGIN, SPACING } from '../theme/layout';
 import { IconButton } from './IconButton';
+import { ModalHeading } from './ModalHeading';
 import { ModalLayer } from './ModalLayer';
 import { Overlay } from './OverlayProvider';
 import { Reveal } from './Reveal';
-import { Text } from './Text';
 import { useToastDismissal } from './ToastProvider';
 
 interface SheetPanelProps {
@@ -45,9 +45,7 @@ function SheetPanel({ title, onClose, footer, children }: SheetPanelProps): Reac
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.container}>
         <Reveal distance={64} style={[styles.panel, { marginTop: top + SPACING.md, paddingBottom: bottom }]}>
           <View style={styles.header}>
-            <Text role="heading" variant="heading" maxScale={1.3} style={styles.title}>
-              {title}
-            </Text>
+            <ModalHeading title={title} maxScale={1.3} style={styles.title} />
             <IconButton icon={X} iconSize={20} label="Close" variant="surface" onPress={onClose} />
           </View>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>

@@ -20,9 +20,15 @@ const BOTTOM_OFFSET = 80;
 /** The toast covers content, so its text grows less than body text. */
 const MAX_TOAST_SCALE = 1.5;
 
-export function Toast({ message, action, onHide }: ToastContent & { onHide: () => void }): ReactElement {
+interface ToastProps extends ToastContent {
+  /** Added to the distance from the bottom of the window. */
+  clearance: number;
+  onHide: () => void;
+}
+
+export function Toast({ message, action, clearance, onHide }: ToastProps): ReactElement {
   const styles = useStyles();
-  const bottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
+  const bottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET + clearance;
   const durationMs = action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS;
   useAnnouncement(message);
   useEffect(() => {

@@ -5,20 +5,24 @@ interface Toasts {
   /** Replaces the visible toast. */
   show: (content: ToastContent) => void;
   hide: () => void;
+  /** Raises toasts by `height`, above a control that they would cover. */
+  setClearance: (height: number) => void;
 }
 
 const ToastContext = createContext<Toasts | null>(null);
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<{ id: number; content: ToastContent } | null>(null);
+  const [clearance, setClearance] = useState(0);
   const [toasts] = useState<Toasts>(() => ({
     show: (content) => setToast((previousToast) => ({ id: (previousToast?.id ?? 0) + 1, content })),
     hide: () => setToast(null),
+    setClearance,
   }));
   return (
     <ToastContext value={toasts}>
       {children}
-      {toast && <Toast key={toast.id} {...toast.content} onHide={toasts.hide} />}
+      {toast && <Toast key={toast.id} {...toast.content} clearance={clearance} onHide={toasts.hide} />}
     </ToastContext>
   );
 }

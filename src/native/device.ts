@@ -9,7 +9,7 @@ import { loadAsync } from 'expo-font';
 import { NotificationFeedbackType, notificationAsync, selectionAsync } from 'expo-haptics';
 import { getCalendars, getLocales, Weekday } from 'expo-localization';
 import { hide } from 'expo-splash-screen';
-import { AppState, Linking } from 'react-native';
+import { AccessibilityInfo, AppState, Linking } from 'react-native';
 import type { Locale } from '../domain/time/dateFormatter';
 import type { Clock } from '../services/clock';
 import type { Device, HapticKind } from '../services/device';
@@ -55,6 +55,7 @@ export function createDevice(clock: Clock): Device {
     createId: () => randomUUID(),
     getLocale,
     playHaptic,
+    moveScreenReaderFocus: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
     openAppSettings: () => Linking.openSettings(),
     async callPhoneNumber(phoneNumber) {
       await Linking.openURL(toTelephoneUrl(phoneNumber));

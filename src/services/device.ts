@@ -1,3 +1,4 @@
+import type { HostInstance } from 'react-native';
 import type { Locale } from '../domain/time/dateFormatter';
 
 export type HapticKind = 'success' | 'selection' | 'warning';
@@ -7,6 +8,7 @@ export interface Device {
   createId: () => string;
   getLocale: () => Locale;
   playHaptic: (kind: HapticKind) => void;
+  moveScreenReaderFocus: (view: HostInstance) => void;
   openAppSettings: () => Promise<void>;
   callPhoneNumber: (phoneNumber: string) => Promise<void>;
   /** Calls `listener` when the app enters or leaves the foreground. Returns the unsubscriber. */

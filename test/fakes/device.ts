@@ -12,6 +12,7 @@ export function createFakeDevice({ locale, recorded, responses }) {
     device: {
       createId: () => `00000000-0000-4000-8000-${String(++idCount).padStart(12, '0')}`,
       getLocale: () => fullLocale,
+      moveScreenReaderFocus: () => undefined,
       playHaptic: (kind) => void recorded.haptics.push(kind),
       openAppSettings: async () => void recorded.links.push('app-settings:'),
       callPhoneNumber: async (phoneNumber) => void recorded.links.push(`tel:${phoneNumber}`),
