@@ -19,7 +19,7 @@ export async function openTab(services, name) {
 
 export async function openProfile(services) {
   const app = await openTab(services, 'People');
-  await press(/^Mom, .*current medication/);
+  await press('Mom');
   await app.waitUntilIdle();
   return app;
 }

@@ -14,6 +14,16 @@ export async function showText(page: Page, text: string | RegExp): Promise<void>
   await page.getByText(text).filter({ visible: true }).first().scrollIntoViewIfNeeded();
 }
 
+export async function enterText(page: Page, label: string, text: string): Promise<void> {
+  await page.getByRole('textbox', { name: label, exact: true }).fill(text);
+}
+
+/** Sets the open date or time picker to `value` (`YYYY-MM-DD` or `HH:mm`) and confirms it. */
+export async function choosePickerValue(page: Page, value: string): Promise<void> {
+  await page.locator('.system-picker').fill(value);
+  await click(page, 'button', 'Done');
+}
+
 export async function enableFailure(page: Page, kind: FailureKind): Promise<void> {
   await page.evaluate((failureKind) => window.preview?.setFailure(failureKind, true), kind);
 }

@@ -24,6 +24,7 @@ interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-checked' | 'a
   onPress?: () => void;
   hasChevron?: boolean;
   isDisabled?: boolean;
+  /** Must contain all of the row's text in order, so that voice control matches it. Defaults to that text. */
   accessibilityLabel?: string;
   children?: ReactNode;
 }
@@ -63,8 +64,8 @@ export function ListRow({
           title
         )}
         {renderSecondaryText(subtitle)}
-        {isLargeText && value ? <View style={styles.stackedPart}>{renderSecondaryText(value)}</View> : null}
         {children}
+        {isLargeText && value ? <View style={styles.stackedPart}>{renderSecondaryText(value)}</View> : null}
       </View>
       {!isLargeText && value ? <View style={styles.value}>{renderSecondaryText(value)}</View> : null}
       {trailing}

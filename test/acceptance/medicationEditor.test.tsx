@@ -11,7 +11,7 @@ async function openProfile(now, prepare = async () => undefined) {
   await prepare(services, await addPerson(services));
   const app = await renderApp(services);
   await press('People', 'tab');
-  await press(/^Mom,/);
+  await press('Mom');
   return app;
 }
 

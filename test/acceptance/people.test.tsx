@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { logDoses } from '../../src/actions/doseActions';
 import { markMedicationPast, pauseMedication } from '../../src/actions/medicationActions';
 import { deletePerson } from '../../src/actions/personActions';
@@ -54,10 +54,11 @@ describe('People', () => {
 
     await openTab(services, 'People');
 
-    const name =
-      'Mom, 1 current medication, 1 of 3 doses logged today, Next: Lisinopril 10 mg, 1 tablet at 8:00 PM, ' +
-      '1 dose to log, 1 running low';
-    expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+    const card = within(screen.getByRole('button', { name: 'Mom' }));
+    expect(card.getByLabelText('1 of 3 doses logged today')).toBeOnTheScreen();
+    expect(card.getByText('Next: Lisinopril 10 mg, 1 tablet at 8:00 PM')).toBeOnTheScreen();
+    expect(card.getByText('1 dose to log')).toBeOnTheScreen();
+    expect(card.getByText('1 running low')).toBeOnTheScreen();
   });
 
   it('adds no statement to a commit while it is hidden', async () => {
@@ -84,7 +85,7 @@ describe('People', () => {
 
     await press('People', 'tab');
 
-    expect(await screen.findByRole('button', { name: /^Mom, 1\scurrent medication/ })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Mom' })).toHaveTextContent(/1\scurrent medication/);
   });
 
   it('loads on Retry after a failed read', async () => {
@@ -123,7 +124,7 @@ describe('Person Edit', () => {
     expect(await screen.findByRole('heading', { name: 'Dad' })).toBeOnTheScreen();
 
     await press('Back');
-    expect(await screen.findByRole('button', { name: /^Dad, No current/ })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Dad' })).toHaveTextContent(/No current/);
   });
 
   it('shows each error beside its field and saves nothing', async () => {

@@ -5,7 +5,7 @@ import { fillField, getControl } from './support/medicationEditor';
 test('acceptance check 9: a result of the bundled catalog fills the editor', async ({ page, openPreview }) => {
   await openPreview({ sample: 'reference' });
   await openChooser(page, 'Leo');
-  await getControl(page, 'Search catalog').click();
+  await getControl(page, /^Search catalog/).click();
   await fillField(page, 'Medication name', 'lisinopril');
 
   await getControl(page, 'Lisinopril, Generic · RxNorm 29046').click();

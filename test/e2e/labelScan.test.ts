@@ -9,7 +9,7 @@ test.beforeEach(async ({ page, openPreview }) => {
   test.slow();
   await openPreview({ sample: 'reference' });
   await openChooser(page, 'Leo');
-  await getControl(page, 'Scan label').click();
+  await getControl(page, /^Scan label/).click();
 });
 
 test('acceptance check 10: a scanned medication has the verify badge until it is confirmed', async ({ page }) => {

@@ -57,7 +57,7 @@ function defineScanState(name: string, sampleName: string, expectedText: string)
     parameters: { sample: 'reference' },
     async prepare(page) {
       await openChooser(page, 'Sam');
-      await getControl(page, 'Scan label').click();
+      await getControl(page, /^Scan label/).click();
       await scanSample(page, sampleName);
       await getControl(page, 'Continue').click();
       await showText(page, expectedText);

@@ -1,5 +1,4 @@
-import type { Page } from '@playwright/test';
-import { click, enableFailure, showText } from '../pageActions';
+import { choosePickerValue, click, enableFailure, enterText, showText } from '../pageActions';
 import type { ScreenState } from '../screenState';
 
 type Step = ScreenState['prepare'];
@@ -20,10 +19,10 @@ const revealText =
   (text: string | RegExp): Step =>
   (page) =>
     showText(page, text);
-const enterText =
+const fillField =
   (label: string, text: string): Step =>
   (page) =>
-    page.getByRole('textbox', { name: label }).fill(text);
+    enterText(page, label, text);
 const openPeople: Step = (page) => click(page, 'tab', 'People');
 const openSettings: Step = (page) => click(page, 'tab', 'Settings');
 const failWrites: Step = (page) => enableFailure(page, 'databaseWrite');
@@ -33,11 +32,7 @@ const waitForToday: Step = (page) => page.getByRole('radio', { name: 'Mom' }).fi
 const waitForLoading: Step = (page) => page.getByLabel(/^Loading (people|the medication)/).waitFor();
 const turnOnResumeDate: Step = (page) => click(page, 'switch', 'Resume on a date');
 const advanceFourDays: Step = (page) => page.evaluate(() => window.preview?.clock.setNow('2027-01-18T08:04'));
-
-async function chooseAfternoonTime(page: Page): Promise<void> {
-  await page.locator('.system-picker').fill('14:30');
-  await click(page, 'button', 'Done');
-}
+const chooseAfternoonTime: Step = (page) => choosePickerValue(page, '14:30');
 
 function defineState(name: string, parameters: ScreenState['parameters'], ...steps: Step[]): ScreenState {
   return {
@@ -49,7 +44,7 @@ function defineState(name: string, parameters: ScreenState['parameters'], ...ste
   };
 }
 
-const MOM = [openPeople, pressButton(/^Mom, \d+\scurrent/)];
+const MOM = [openPeople, pressButton(/^Mom \d+\scurrent/)];
 const GRANDMA = [openPeople, pressButton(/^Grandma.*current/)];
 const NEW_PERSON = [openPeople, pressButton('Add a person')];
 const LISINOPRIL = [...MOM, pressButton(/^Lisinopril/)];
@@ -86,7 +81,7 @@ const PERSON_STATES = [
     'person-edit-invalid',
     REFERENCE,
     ...NEW_PERSON,
-    enterText('Birth year', '51'),
+    fillField('Birth year', '51'),
     pressButton('Save'),
     revealText('Enter a name.'),
   ),
@@ -94,7 +89,7 @@ const PERSON_STATES = [
     'person-edit-save-failed',
     REFERENCE,
     ...NEW_PERSON,
-    enterText('Name', 'Dad'),
+    fillField('Name', 'Dad'),
     failWrites,
     pressButton('Save'),
     revealText(/couldn’t be saved/),
@@ -115,7 +110,7 @@ const PERSON_STATES = [
     'person-profile-empty',
     EDGE_CASES,
     openPeople,
-    pressButton(/^Noor, No current/),
+    pressButton(/^Noor No current/),
     revealText('Nothing to take yet'),
   ),
   defineState('person-profile-long-names', EDGE_CASES, ...GRANDMA, revealText('None left')),
@@ -132,7 +127,7 @@ const MEDICATION_STATES = [
     REFERENCE,
     ...LISINOPRIL,
     pressButton('Correct the count'),
-    enterText('Quantity on hand', '1,000'),
+    fillField('Quantity on hand', '1,000'),
     pressButton('Save'),
     revealText(/could mean/),
   ),
@@ -179,7 +174,7 @@ const MEDICATION_STATES = [
     'medication-detail-as-needed',
     REFERENCE,
     openPeople,
-    pressButton(/^Sam, \d+\scurrent/),
+    pressButton(/^Sam \d+\scurrent/),
     pressButton(/^Acetaminophen/),
     revealText('Log a dose'),
   ),

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { click, enableFailure, showText } from '../pageActions';
+import { choosePickerValue, click, enableFailure, showText } from '../pageActions';
 import type { ScreenState } from '../screenState';
 
 const REFERENCE = { sample: 'reference' };
@@ -7,8 +7,7 @@ const REFERENCE = { sample: 'reference' };
 async function chooseFirstDay(page: Page, date: string): Promise<void> {
   await click(page, 'radio', 'Custom');
   await click(page, 'button', /^First day/);
-  await page.locator('.system-picker').fill(date);
-  await click(page, 'button', 'Done');
+  await choosePickerValue(page, date);
 }
 
 async function openPreviewScreen(page: Page): Promise<void> {

@@ -1,35 +1,35 @@
 import type { Page } from '@playwright/test';
 import { addLabelPhoto, openChooser, scanSample } from '../../../test/e2e/support/labelScan';
-import { fillField, getControl } from '../../../test/e2e/support/medicationEditor';
-import { showText } from '../pageActions';
+import { getControl } from '../../../test/e2e/support/medicationEditor';
+import { click, enterText, showText } from '../pageActions';
 import type { ScreenState } from '../screenState';
 
 type Prepare = ScreenState['prepare'];
 
 /** `prepare` starts on the screen that the chooser's button `method` opens for Mom. */
-function defineState(name: string, method: string, prepare: Prepare, parameters: object): ScreenState {
+function defineState(name: string, method: RegExp, prepare: Prepare, parameters: object): ScreenState {
   return {
     name,
     parameters: { sample: 'reference', ...parameters },
     async prepare(page) {
       await openChooser(page, 'Mom');
-      await getControl(page, method).click();
+      await click(page, 'button', method);
       await prepare(page);
     },
   };
 }
 
 function defineSearchState(name: string, prepare: Prepare, parameters = {}): ScreenState {
-  return defineState(`catalog-search-${name}`, 'Search catalog', prepare, parameters);
+  return defineState(`catalog-search-${name}`, /^Search catalog/, prepare, parameters);
 }
 
 function defineScanState(name: string, prepare: Prepare, parameters = {}): ScreenState {
-  return defineState(`label-scan-${name}`, 'Scan label', prepare, parameters);
+  return defineState(`label-scan-${name}`, /^Scan label/, prepare, parameters);
 }
 
 function searchUntil(term: string, expectedText: string | RegExp): Prepare {
   return async (page) => {
-    await fillField(page, 'Medication name', term);
+    await enterText(page, 'Medication name', term);
     await showText(page, expectedText);
   };
 }
@@ -68,15 +68,15 @@ export const SCAN_STATES: ScreenState[] = [
   defineSearchState(
     'loading',
     async (page) => {
-      await fillField(page, 'Medication name', 'metformin');
+      await enterText(page, 'Medication name', 'metformin');
       await page.getByRole('progressbar', { name: 'Searching' }).waitFor();
     },
     { failure: 'slowCatalog' },
   ),
   defineSearchState('brand', searchUntil('tylenol', /^Brand of/)),
   defineSearchState('correction', async (page) => {
-    await fillField(page, 'Medication name', 'lisinipril');
-    await getControl(page, /^Lisinopril, Generic/).click();
+    await enterText(page, 'Medication name', 'lisinipril');
+    await click(page, 'button', /^Lisinopril.*Generic/);
   }),
   defineSearchState('no-result', searchUntil('qzxwv', 'No matches')),
   defineSearchState('unavailable', searchUntil('metformin', 'Catalog unavailable'), { failure: 'catalog' }),
@@ -86,7 +86,7 @@ export const SCAN_STATES: ScreenState[] = [
   defineScanState('candidates', scanUntil('Clear label', 'Check the scan')),
   defineScanState('directions-unselected', async (page) => {
     await scanSample(page, 'Clear label');
-    await getControl(page, /^Directions,/, 'checkbox').click();
+    await click(page, 'checkbox', /^Directions,/);
     await showText(page, 'Left out with the directions');
   }),
   defineScanState('cut-off', scanUntil('Left half of a label', 'Add another photo')),

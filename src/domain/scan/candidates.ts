@@ -30,13 +30,19 @@ function createNameCandidate({ value, match, printedText }: NameField, { form, r
   };
 }
 
-function createStrengthCandidate({ value, isUnlisted, listedStrengths }: StrengthField): Candidate {
+function getStrengthWarning({ isUnlisted, isUnitInferred, listedStrengths }: StrengthField): string | undefined {
+  if (isUnitInferred) return 'The scan couldn’t read the unit. Select this if it matches the label.';
+  if (!isUnlisted) return undefined;
   const listedText = joinWithAnd(listedStrengths.map(formatStrength));
+  return `The catalog lists only ${listedText}. Select this if it matches the label.`;
+}
+
+function createStrengthCandidate(strength: StrengthField): Candidate {
   return {
     field: 'strength',
     label: 'Strength',
-    text: formatStrength(value),
-    warning: isUnlisted ? `The catalog lists only ${listedText}. Select this if it matches the label.` : undefined,
+    text: formatStrength(strength.value),
+    warning: getStrengthWarning(strength),
   };
 }
 

@@ -42,8 +42,6 @@ export function AddMedicationScreen({ navigation, route }: RootScreenProps<'AddM
             titleWeight="bold"
             subtitle={text}
             leading={<IconTile icon={icon} size={48} />}
-            accessibilityLabel={title}
-            accessibilityHint={text}
             onPress={() => navigation.navigate(routeName, { personId })}
           />
         ))}

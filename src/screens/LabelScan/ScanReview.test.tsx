@@ -66,6 +66,12 @@ it('flags an unlisted strength without changing it', async () => {
   expect(getCandidate(/^Strength, 26.mg, The catalog lists only 10.mg, 20.mg/)).not.toBeChecked();
 });
 
+it('flags a strength whose unit came from the catalog', async () => {
+  await scanLabel(['ATORVASTATIN 20 M', DIRECTIONS]);
+
+  expect(getCandidate(/^Strength, 20.mg, The scan couldn’t read the unit/)).not.toBeChecked();
+});
+
 it('shows no unit for the quantity of a form that is not dispensed by the piece', async () => {
   await scanLabel(['LATANOPROST 0.005% EYE DROPS', 'INSTILL 1 DROP IN EACH EYE AT BEDTIME', 'QTY: 2.5']);
 

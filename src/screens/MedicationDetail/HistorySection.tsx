@@ -39,7 +39,7 @@ function HistoryRow({ record, detail }: { record: DoseRecord; detail: Medication
       subtitle={intake === null ? amount : `${amount}\n${intake}`}
       value={<DoseStatusBadge state={state} />}
       hasChevron={false}
-      accessibilityLabel={[title, DOSE_STATE_LABELS[state], amount, intake, note].filter(Boolean).join(', ')}
+      accessibilityLabel={[title, amount, intake, note, DOSE_STATE_LABELS[state]].filter(Boolean).join(', ')}
       onPress={openDose}
     >
       {note !== '' && <Text variant="secondary" color="text">{`“${note}”`}</Text>}

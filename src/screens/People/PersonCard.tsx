@@ -35,43 +35,48 @@ function listBadges({ person, currentMedications, doses }: PersonOverview, now: 
   return badges;
 }
 
+function DayProgressRing({ doses }: Pick<PersonOverview, 'doses'>): ReactElement | null {
+  const { isLargeText } = useTheme();
+  const { loggedCount, doseCount } = getDayProgress(doses);
+  if (doseCount === 0) return null;
+  return (
+    <View role="img" aria-label={`${loggedCount} of ${formatCount(doseCount, 'dose')} logged today`}>
+      <ProgressRing progress={loggedCount / doseCount} size={isLargeText ? 72 : 52} strokeWidth={4}>
+        <Text aria-hidden variant="label" weight="bold" color="text" maxScale={isLargeText ? 1.5 : 1.1}>
+          {`${loggedCount}/${doseCount}`}
+        </Text>
+      </ProgressRing>
+    </View>
+  );
+}
+
 export function PersonCard({ overview, onPress }: { overview: PersonOverview; onPress: () => void }): ReactElement {
   const styles = useStyles();
   const { isLargeText } = useTheme();
   const formatter = useDateFormatter();
   const now = useNow();
   const { person, currentMedications, doses } = overview;
-  const { loggedCount, doseCount } = getDayProgress(doses);
-  const medicationCount = describeMedicationCount(overview);
   const restOfDay = currentMedications.length > 0 ? describeRestOfDay(doses, now, formatter) : null;
   const badges = listBadges(overview, now);
   const iconCount = currentMedications.length > MAX_TILE_COUNT ? MAX_TILE_COUNT - 1 : currentMedications.length;
-  const progress = doseCount > 0 ? `${loggedCount} of ${formatCount(doseCount, 'dose')} logged today` : null;
-  const labelParts = [person.name, medicationCount, progress, restOfDay, ...badges.map(({ label }) => label)];
 
   const titles = (
     <View style={styles.titles}>
       <Text variant="section">{person.name}</Text>
-      <Text variant="secondary">{medicationCount}</Text>
+      <Text variant="secondary">{describeMedicationCount(overview)}</Text>
     </View>
   );
   return (
-    <Touchable aria-label={labelParts.filter(Boolean).join(', ')} onPress={onPress}>
+    <Touchable onPress={onPress}>
       <Card>
         <View style={styles.header}>
           <PersonAvatar person={person} />
           {!isLargeText && titles}
-          {doseCount > 0 && (
-            <ProgressRing progress={loggedCount / doseCount} size={isLargeText ? 72 : 52} strokeWidth={4}>
-              <Text variant="label" weight="bold" color="text" maxScale={isLargeText ? 1.5 : 1.1}>
-                {`${loggedCount}/${doseCount}`}
-              </Text>
-            </ProgressRing>
-          )}
+          <DayProgressRing doses={doses} />
         </View>
         {isLargeText && titles}
         {iconCount > 0 && (
-          <View style={styles.tiles}>
+          <View aria-hidden style={styles.tiles}>
             {currentMedications.slice(0, iconCount).map(({ medication }) => (
               <MedicationIcon key={medication.id} {...medication.appearance} size={TILE_SIZE} />
             ))}

@@ -5,7 +5,7 @@ import { getControl, openProfile } from './medicationEditor';
 export async function openChooser(page: Page, personName: string): Promise<void> {
   await openProfile(page, personName);
   await getControl(page, 'Add medication').click();
-  await getControl(page, 'Scan label').waitFor();
+  await getControl(page, /^Scan label/).waitFor();
 }
 
 /** Photographs one of the preview's sample labels, starting at the intro of Label Scan. */

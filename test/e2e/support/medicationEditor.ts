@@ -104,7 +104,7 @@ export async function openProfile(page: Page, personName: string): Promise<void>
 /** Opens an empty editor from a person's profile. */
 export async function openNewMedication(page: Page): Promise<void> {
   await getControl(page, 'Add medication').click();
-  await getControl(page, 'Enter manually').click();
+  await getControl(page, /^Enter manually/).click();
   await expect(getControl(page, 'Name', 'textbox')).toBeVisible();
 }
 
