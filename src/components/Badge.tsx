@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { TONE_COLORS, type Tone } from '../theme/colors';
 import { RADIUS, SPACING } from '../theme/layout';
@@ -14,7 +14,7 @@ interface BadgeProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Badge({ label, tone = 'neutral', icon, style }: BadgeProps): ReactElement {
+export const Badge = memo(function Badge({ label, tone = 'neutral', icon, style }: BadgeProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, background } = TONE_COLORS[tone];
   return (
@@ -27,7 +27,7 @@ export function Badge({ label, tone = 'neutral', icon, style }: BadgeProps): Rea
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // The wrapper keeps the badge at its content width in a column, and leaves its alignment to the parent in a row.

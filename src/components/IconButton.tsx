@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ColorName } from '../theme/colors';
 import { RADIUS } from '../theme/layout';
@@ -18,7 +18,7 @@ interface IconButtonProps {
   isDisabled?: boolean;
 }
 
-export function IconButton({
+export const IconButton = memo(function IconButton({
   icon,
   label,
   onPress,
@@ -38,6 +38,6 @@ export function IconButton({
       <Icon icon={icon} color={color} size={iconSize} />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({ button: { alignItems: 'center', borderRadius: RADIUS.round } });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { formatStrength } from '../domain/medication/quantity';
 import { Span, Text } from './Text';
 
@@ -17,7 +17,12 @@ function preventNumberBreaks(strength: string): string {
   return strength.replace(/(\d[-–/])(?=\d)/g, `$1${WORD_JOINER}`);
 }
 
-export function MedicationTitle({ name, strength, variant = 'item', align }: MedicationTitleProps): ReactElement {
+export const MedicationTitle = memo(function MedicationTitle({
+  name,
+  strength,
+  variant = 'item',
+  align,
+}: MedicationTitleProps): ReactElement {
   return (
     <Text role={variant === 'title' ? 'heading' : undefined} variant={variant} align={align}>
       {name}
@@ -26,4 +31,4 @@ export function MedicationTitle({ name, strength, variant = 'item', align }: Med
       )}
     </Text>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text, View } from 'react-native';
 import type { Person } from '../domain/person/person';
 import { createStyles } from '../theme/createStyles';
@@ -12,7 +12,7 @@ interface PersonAvatarProps {
 }
 
 /** Decorative: the person's name is always written beside it. */
-export function PersonAvatar({ person, size = 52 }: PersonAvatarProps): ReactElement {
+export const PersonAvatar = memo(function PersonAvatar({ person, size = 52 }: PersonAvatarProps): ReactElement {
   const styles = useStyles();
   return (
     <View aria-hidden style={[styles.circle, { width: size, height: size, backgroundColor: person.color }]}>
@@ -21,7 +21,7 @@ export function PersonAvatar({ person, size = 52 }: PersonAvatarProps): ReactEle
       </Text>
     </View>
   );
-}
+});
 
 const useStyles = createStyles(({ colors }) => ({
   circle: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.round },

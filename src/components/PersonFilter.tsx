@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Person } from '../domain/person/person';
 import { SCREEN_MARGIN, SPACING } from '../theme/layout';
@@ -14,26 +14,41 @@ interface PersonFilterProps {
   onSelectAll?: () => void;
 }
 
+interface PersonChipProps extends Pick<PersonFilterProps, 'onSelect'> {
+  person: PersonFilterProps['people'][number];
+  isSelected: boolean;
+}
+
+const PersonChip = memo(function PersonChip({ person, isSelected, onSelect }: PersonChipProps): ReactElement {
+  return (
+    <Chip
+      role="radio"
+      label={person.name}
+      leading={<PersonAvatar person={person} size={26} />}
+      isSelected={isSelected}
+      onPress={() => onSelect(person.id)}
+    />
+  );
+});
+
 /** Scrolls sideways from edge to edge. Its parent has the screen margin. */
-export function PersonFilter({ people, selectedId, onSelect, onSelectAll }: PersonFilterProps): ReactElement {
+export const PersonFilter = memo(function PersonFilter({
+  people,
+  selectedId,
+  onSelect,
+  onSelectAll,
+}: PersonFilterProps): ReactElement {
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scroll}>
       <View role="radiogroup" aria-label="Person" style={styles.row}>
         {onSelectAll && <Chip role="radio" label="All" isSelected={selectedId === null} onPress={onSelectAll} />}
         {people.map((person) => (
-          <Chip
-            key={person.id}
-            role="radio"
-            label={person.name}
-            leading={<PersonAvatar person={person} size={26} />}
-            isSelected={person.id === selectedId}
-            onPress={() => onSelect(person.id)}
-          />
+          <PersonChip key={person.id} person={person} isSelected={person.id === selectedId} onSelect={onSelect} />
         ))}
       </View>
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   scroll: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SCREEN_MARGIN },

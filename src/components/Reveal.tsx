@@ -1,6 +1,12 @@
 import { useEffect, type ReactElement } from 'react';
 import type { ViewProps } from 'react-native';
-import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 
 interface RevealProps extends ViewProps {
   /** How far the view rises while it fades in. */
@@ -9,9 +15,9 @@ interface RevealProps extends ViewProps {
 
 const DURATION_MS = 200;
 
-/** Fades in on mount. Reanimated skips the animation when the system asks for reduced motion. */
+/** Fades in on mount. When the system asks for reduced motion, it is visible from the first frame. */
 export function Reveal({ distance = 0, style, ...viewProps }: RevealProps): ReactElement {
-  const progress = useSharedValue(0);
+  const progress = useSharedValue(useReducedMotion() ? 1 : 0);
   useEffect(() => {
     progress.set(withTiming(1, { duration: DURATION_MS, easing: Easing.out(Easing.cubic) }));
   }, [progress]);

@@ -1,7 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 import type { ColorName } from '../theme/colors';
-import { getFontStyle, useTheme } from '../theme/theme';
+import { getFontStyle, useTheme, type Theme } from '../theme/theme';
 import { FONT_FAMILIES, TYPE_SCALE, type FontWeight, type TextVariant } from '../theme/typography';
 
 interface TextProps extends NativeTextProps {
@@ -14,7 +14,29 @@ interface TextProps extends NativeTextProps {
   maxScale?: number;
 }
 
-export function Text({
+type TextAppearance = Required<Pick<TextProps, 'variant' | 'color' | 'weight'>> & Pick<TextProps, 'align' | 'maxScale'>;
+
+const stylesByTheme = new WeakMap<Theme, Map<string, TextStyle>>();
+
+/** Text is the most frequent element, and a style that is the same object each time costs least to render. */
+function getTextStyle(theme: Theme, { variant, color, weight, maxScale, align }: TextAppearance): TextStyle {
+  const styles = stylesByTheme.get(theme) ?? new Map<string, TextStyle>();
+  const key = [variant, color, weight, maxScale, align].join();
+  const style =
+    styles.get(key) ??
+    StyleSheet.create({
+      text: {
+        ...getFontStyle(theme, variant, maxScale),
+        color: theme.colors[color],
+        fontFamily: FONT_FAMILIES[weight],
+        textAlign: align,
+      },
+    }).text;
+  stylesByTheme.set(theme, styles.set(key, style));
+  return style;
+}
+
+export const Text = memo(function Text({
   variant = 'body',
   color = variant === 'secondary' || variant === 'label' ? 'textSecondary' : 'text',
   weight = TYPE_SCALE[variant].weight,
@@ -24,16 +46,15 @@ export function Text({
   ...textProps
 }: TextProps): ReactElement {
   const theme = useTheme();
-  const fontStyle = getFontStyle(theme, variant, maxScale);
   return (
     <NativeText
       allowFontScaling={theme.allowFontScaling}
       maxFontSizeMultiplier={maxScale}
-      style={[fontStyle, { color: theme.colors[color], fontFamily: FONT_FAMILIES[weight], textAlign: align }, style]}
+      style={[getTextStyle(theme, { variant, color, weight, maxScale, align }), style]}
       {...textProps}
     />
   );
-}
+});
 
 interface SpanProps {
   color?: ColorName;

@@ -1,4 +1,5 @@
 import type { Medication } from '../domain/medication/medication';
+import type { CalendarDate } from '../domain/time/calendarDate';
 import type { SqlExecutor } from '../services/sqlStorage';
 import { defineTable } from './table';
 
@@ -37,6 +38,18 @@ const ORDER_BY_NAME = 'ORDER BY name COLLATE NOCASE, id';
 export function listMedications(sql: SqlExecutor, personId?: string): Promise<Medication[]> {
   if (personId === undefined) return medicationTable.select(sql, ORDER_BY_NAME);
   return medicationTable.select(sql, `WHERE person_id = ? ${ORDER_BY_NAME}`, [personId]);
+}
+
+/** Leaves out the medications that can have no dose on or after `from`, which pile up over the years. */
+export function listMedicationsSince(sql: SqlExecutor, from: CalendarDate): Promise<Medication[]> {
+  return medicationTable.select(
+    sql,
+    `WHERE as_needed IS NOT NULL
+      OR id IN (SELECT medication_id FROM schedule_slot WHERE coalesce(valid_until, '9999-12-31') >= ?1)
+      OR EXISTS (SELECT 1 FROM dose_record WHERE medication_id = medication.id AND scheduled_date >= ?1)
+    ${ORDER_BY_NAME}`,
+    [from],
+  );
 }
 
 export async function findMedication(sql: SqlExecutor, medicationId: string): Promise<Medication | null> {

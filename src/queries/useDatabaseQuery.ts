@@ -2,8 +2,9 @@ import { keepPreviousData, useQuery, useQueryClient, type UseQueryResult } from 
 import { useEffect } from 'react';
 import { useServices } from '../services/ServicesContext';
 import type { SqlExecutor } from '../services/sqlStorage';
+import { runAfterPaint } from './runAfterPaint';
 
-const DATABASE_KEY = 'database';
+export const DATABASE_KEY = 'database';
 
 interface DatabaseQueryOptions {
   /** Pass `useIsFocused()` for a costly read, so that a hidden screen reads again only when it is shown. */
@@ -33,19 +34,29 @@ export function useDatabaseInvalidation(): void {
   const queryClient = useQueryClient();
 
   useEffect(() => {
-    async function invalidateQueries(): Promise<void> {
+    const queryKey = [DATABASE_KEY];
+    let cancelRefetch: (() => void) | null = null;
+
+    function invalidateQueries(): void {
       // A first read that is in flight predates the commit, and invalidation alone would not restart it.
-      await queryClient.cancelQueries({ queryKey: [DATABASE_KEY] });
-      await queryClient.invalidateQueries({ queryKey: [DATABASE_KEY] });
+      void queryClient.cancelQueries({ queryKey });
+      void queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
+      // Reading occupies the JavaScript thread, so the response to the tap is drawn first.
+      cancelRefetch ??= runAfterPaint(() => {
+        cancelRefetch = null;
+        void queryClient.invalidateQueries({ queryKey });
+      });
     }
+
     let timeZone = clock.getTimeZone();
     const unsubscribeFromClock = clock.subscribe(() => {
       if (timeZone === clock.getTimeZone()) return;
       timeZone = clock.getTimeZone();
-      void invalidateQueries();
+      invalidateQueries();
     });
-    const unsubscribeFromDatabase = database.subscribe(() => void invalidateQueries());
+    const unsubscribeFromDatabase = database.subscribe(invalidateQueries);
     return () => {
+      cancelRefetch?.();
       unsubscribeFromClock();
       unsubscribeFromDatabase();
     };

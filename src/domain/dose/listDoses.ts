@@ -73,7 +73,7 @@ function addOccurrences(version: SlotVersion, days: DayBucket[], fromEpochDay: n
 }
 
 /** A logged dose keeps the facts that it was logged with. A pending record only adds its note to the schedule's. */
-function joinRecord(record: DoseRecord, occurrence: Dose | undefined): Dose {
+export function joinRecord(record: DoseRecord, occurrence: Dose | undefined): Dose {
   const facts = record.status === 'pending' && occurrence ? occurrence : record;
   return {
     id: facts.id,

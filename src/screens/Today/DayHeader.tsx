@@ -1,5 +1,5 @@
 import Calendar from 'lucide-react-native/icons/calendar';
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { IconButton } from '../../components/IconButton';
@@ -24,6 +24,7 @@ interface DayHeaderProps {
 export function DayHeader({ today, selection, days, people, onOpenCalendar }: DayHeaderProps): ReactElement {
   const formatter = useDateFormatter();
   const { date, personId, selectDate, selectPerson } = selection;
+  const selectEveryone = useCallback(() => selectPerson(null), [selectPerson]);
   const selectedDay = days.find((day) => day.date === date);
   const progress = selectedDay && selectedDay.doseCount > 0 ? [describeProgress(selectedDay, today)] : [];
   const { isLargeText } = useTheme();
@@ -37,12 +38,7 @@ export function DayHeader({ today, selection, days, people, onOpenCalendar }: Da
       />
       {people.length > 0 && <WeekStrip days={days} selectedDate={date} today={today} onSelect={selectDate} />}
       {people.length > 1 && (
-        <PersonFilter
-          people={people}
-          selectedId={personId}
-          onSelect={selectPerson}
-          onSelectAll={() => selectPerson(null)}
-        />
+        <PersonFilter people={people} selectedId={personId} onSelect={selectPerson} onSelectAll={selectEveryone} />
       )}
       {date !== today && (
         <Banner

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import HandHeart from 'lucide-react-native/icons/hand-heart';
-import { useCallback, type ReactElement } from 'react';
+import { memo, useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { PeriodIcon } from '../../components/PeriodIcon';
 import { SectionHeader } from '../../components/SectionHeader';
 import type { Dose } from '../../domain/dose/dose';
-import { PERIOD_LABELS } from '../../domain/time/period';
+import { PERIOD_LABELS, type Period } from '../../domain/time/period';
 import { SPACING } from '../../theme/layout';
 import { AsNeededCard } from './AsNeededCard';
 import type { DayItem } from './dayItems';
@@ -22,6 +22,18 @@ interface DayRowProps {
   onLog: LogHandler;
 }
 
+const SectionRow = memo(function SectionRow({ section }: { section: Period | 'asNeeded' }): ReactElement {
+  return (
+    <View style={styles.section}>
+      {section === 'asNeeded' ? (
+        <SectionHeader title="As needed" leading={<Icon icon={HandHeart} size={22} color="primary" />} />
+      ) : (
+        <SectionHeader title={PERIOD_LABELS[section]} leading={<PeriodIcon period={section} />} />
+      )}
+    </View>
+  );
+});
+
 export function DayRow({ item, ...cardProps }: DayRowProps): ReactElement {
   const navigation = useNavigation();
   const openDose = useCallback(
@@ -34,15 +46,7 @@ export function DayRow({ item, ...cardProps }: DayRowProps): ReactElement {
 
   switch (item.kind) {
     case 'section':
-      return (
-        <View style={styles.section}>
-          {item.section === 'asNeeded' ? (
-            <SectionHeader title="As needed" leading={<Icon icon={HandHeart} size={22} color="primary" />} />
-          ) : (
-            <SectionHeader title={PERIOD_LABELS[item.section]} leading={<PeriodIcon period={item.section} />} />
-          )}
-        </View>
-      );
+      return <SectionRow section={item.section} />;
     case 'group':
       return (
         <GroupAction

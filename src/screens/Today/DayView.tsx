@@ -1,11 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
-import CalendarRange from 'lucide-react-native/icons/calendar-range';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ListGroup } from '../../components/Card';
 import { ErrorState } from '../../components/ErrorState';
-import { IconTile } from '../../components/IconTile';
-import { ListRow } from '../../components/ListRow';
 import { LoadingState } from '../../components/LoadingState';
 import { DatePickerSheet } from '../../components/PickerSheet';
 import { Screen } from '../../components/Screen';
@@ -13,7 +9,6 @@ import { useDateFormatter } from '../../components/useDateFormatter';
 import { getDayProgress } from '../../domain/dose/dayProgress';
 import { EDITABLE_DAY_COUNT, isEditableDay, PREVIEW_DAY_COUNT } from '../../domain/dose/displayDay';
 import { isOutstanding, type Dose } from '../../domain/dose/dose';
-import type { Medication } from '../../domain/medication/medication';
 import type { Person } from '../../domain/person/person';
 import { addDays, listDates, type CalendarDate } from '../../domain/time/calendarDate';
 import type { DoseFocus } from '../../navigation/routes';
@@ -23,36 +18,43 @@ import { useWeekDoses } from '../../queries/useWeekDoses';
 import { SCREEN_MARGIN, SPACING } from '../../theme/layout';
 import { ReminderBanners } from '../reminders/ReminderBanners';
 import { CompactHeader } from './CompactHeader';
+import { DayCell, DayListContext } from './DayCell';
 import { DayCompleteCard } from './DayCompleteCard';
 import { DayHeader } from './DayHeader';
 import { findAttentionIndex, listDayItems } from './dayItems';
 import { DayRow } from './DayRow';
 import { EmptyDay } from './EmptyDay';
+import { NextDaysRow } from './NextDaysRow';
 import { TimeQuestionSheet } from './TimeQuestionSheet';
 import { useDayScroll } from './useDayScroll';
 import { useDaySelection } from './useDaySelection';
 import { useDoseLogging } from './useDoseLogging';
+import { useRenderWindow } from './useRenderWindow';
 
 interface DayViewProps {
   today: CalendarDate;
   people: readonly Person[];
-  medications: readonly Medication[];
   routeFocus: DoseFocus | undefined;
 }
 
-export function DayView({ today, people, medications, routeFocus }: DayViewProps): ReactElement {
+/** React skips an element that is the same object as in the previous render. */
+const REMINDER_BANNERS = <ReminderBanners />;
+
+export function DayView({ today, people, routeFocus }: DayViewProps): ReactElement {
   const formatter = useDateFormatter();
   const now = useNow();
   const { lateThresholdMinutes } = useSettings();
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const selection = useDaySelection(today, routeFocus);
-  const { date, week, focus, visitCount } = selection;
+  const { date, week, focus, visitCount, selectDate } = selection;
   const dayKind = date === today ? 'today' : date < today ? 'earlier' : 'future';
-  const { listRef, ...scroll } = useDayScroll();
+  const { listRef, scrollToTop, ...scroll } = useDayScroll();
   const logging = useDoseLogging(dayKind, scroll.animateNextLayout);
   const { heldDoseIds } = logging;
+  const renderWindow = useRenderWindow(`${date}/${String(selection.personId)}`);
   const weekQuery = useWeekDoses(week);
-  const weekDays = weekQuery.isError ? undefined : weekQuery.data;
+  const weekDays = weekQuery.isError ? undefined : weekQuery.data?.days;
+  const medications = weekQuery.data?.medications ?? [];
 
   const selectedPerson = people.find(({ id }) => id === selection.personId);
   const shownPeople = selectedPerson ? [selectedPerson] : people;
@@ -67,9 +69,9 @@ export function DayView({ today, people, medications, routeFocus }: DayViewProps
   const { loggedCount, doseCount } = getDayProgress(doses);
   const isDayComplete = dayKind === 'today' && doseCount > 0 && loggedCount === doseCount && heldDoseIds.size === 0;
 
-  const hasCurrentDoses = weekQuery.isSuccess && !weekQuery.isFetching;
   const [answeredFocus, setAnsweredFocus] = useState<DoseFocus | null>(null);
-  if (focus?.shouldAskWhen && focus !== answeredFocus && hasCurrentDoses) {
+  // Reading `isStale` subscribes to it, and would render again on each commit, so it comes last.
+  if (focus?.shouldAskWhen && focus !== answeredFocus && weekQuery.isSuccess && !weekQuery.isStale) {
     setAnsweredFocus(focus);
     const focusedDoses = doses.filter((dose) => focus.doseIds.includes(dose.id) && isOutstanding(dose));
     if (focusedDoses.length > 0) logging.setTimeQuestion({ doses: focusedDoses, status: 'taken' });
@@ -81,10 +83,14 @@ export function DayView({ today, people, medications, routeFocus }: DayViewProps
     scroll.revealIndex(`${today}/${visitCount}`, index, focus !== null);
   });
 
-  function showDate(newDate: CalendarDate): void {
-    selection.selectDate(newDate);
-    scroll.scrollToTop();
-  }
+  const showDate = useCallback(
+    (newDate: CalendarDate) => {
+      selectDate(newDate);
+      scrollToTop();
+    },
+    [selectDate, scrollToTop],
+  );
+  const openCalendar = useCallback(() => setIsCalendarOpen(true), []);
 
   const header = (
     <>
@@ -93,11 +99,9 @@ export function DayView({ today, people, medications, routeFocus }: DayViewProps
         selection={{ ...selection, personId: selectedPerson?.id ?? null }}
         days={listDates(week).map((day) => ({ date: day, ...getDayProgress(listShownDoses(day)) }))}
         people={people}
-        onOpenCalendar={() => setIsCalendarOpen(true)}
+        onOpenCalendar={openCalendar}
       />
-      <View onLayout={scroll.handleBannerLayout}>
-        <ReminderBanners />
-      </View>
+      <View onLayout={scroll.handleBannerLayout}>{REMINDER_BANNERS}</View>
       {isDayComplete && <DayCompleteCard />}
     </>
   );
@@ -108,48 +112,42 @@ export function DayView({ today, people, medications, routeFocus }: DayViewProps
   ) : (
     <EmptyDay isToday={dayKind === 'today'} people={shownPeople} />
   );
-  const footer = dayKind === 'today' && medications.length > 0 && (
-    <ListGroup style={styles.footer}>
-      <ListRow
-        title="Next 7 days"
-        subtitle="For filling a pill organizer"
-        leading={<IconTile icon={CalendarRange} />}
-        hasChevron
-        onPress={() => showDate(addDays(today, 1))}
-      />
-    </ListGroup>
-  );
+  const footer = dayKind === 'today' && medications.length > 0 && <NextDaysRow today={today} onSelect={showDate} />;
 
   return (
     <Screen>
       <View style={styles.fill}>
-        <FlashList
-          ref={listRef}
-          data={items}
-          keyExtractor={({ key }) => key}
-          getItemType={({ kind }) => kind}
-          renderItem={({ item }) => (
-            <DayRow
-              item={item}
-              canLog={isEditableDay(date, today)}
-              isHeld={heldDoseIds.has(item.key)}
-              isFocused={focus?.doseIds.includes(item.key) ?? false}
-              onLog={logging.requestLog}
-            />
-          )}
-          ListHeaderComponent={header}
-          ListEmptyComponent={<View style={styles.placeholder}>{placeholder}</View>}
-          ListFooterComponent={footer || null}
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={styles.content}
-          onLoad={scroll.handleLoad}
-          onScroll={scroll.handleScroll}
-        />
+        <DayListContext value={listRef}>
+          <FlashList
+            CellRendererComponent={DayCell}
+            ref={listRef}
+            data={items}
+            {...renderWindow}
+            keyExtractor={({ key }) => key}
+            getItemType={({ kind }) => kind}
+            renderItem={({ item }) => (
+              <DayRow
+                item={item}
+                canLog={isEditableDay(date, today)}
+                isHeld={item.kind === 'dose' && heldDoseIds.has(item.dose.id)}
+                isFocused={item.kind === 'dose' && (focus?.doseIds.includes(item.dose.id) ?? false)}
+                onLog={logging.requestLog}
+              />
+            )}
+            ListHeaderComponent={header}
+            ListEmptyComponent={<View style={styles.placeholder}>{placeholder}</View>}
+            ListFooterComponent={footer || null}
+            maintainVisibleContentPosition={{ disabled: true }}
+            contentContainerStyle={styles.content}
+            onLoad={scroll.handleLoad}
+            onScroll={scroll.handleScroll}
+          />
+        </DayListContext>
         {scroll.isTitleHidden && (
           <CompactHeader
             title={formatter.formatRelativeDate(date, today) + (selectedPerson ? ` · ${selectedPerson.name}` : '')}
-            onScrollToTop={scroll.scrollToTop}
-            onOpenCalendar={() => setIsCalendarOpen(true)}
+            onScrollToTop={scrollToTop}
+            onOpenCalendar={openCalendar}
           />
         )}
       </View>
@@ -181,5 +179,4 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: TOAST_CLEARANCE },
   placeholder: { paddingTop: SPACING.xl },
-  footer: { marginTop: SPACING.lg },
 });

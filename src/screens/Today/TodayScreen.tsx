@@ -5,15 +5,13 @@ import { LoadingState } from '../../components/LoadingState';
 import { TabScreen } from '../../components/Screen';
 import type { TabParams } from '../../navigation/routes';
 import { useDisplayedToday } from '../../queries/useDisplayedToday';
-import { useMedications } from '../../queries/useMedications';
 import { usePeople } from '../../queries/usePeople';
 import { DayView } from './DayView';
 
 export function TodayScreen({ route }: BottomTabScreenProps<TabParams, 'Today'>): ReactElement {
   const todayQuery = useDisplayedToday();
   const peopleQuery = usePeople();
-  const medicationsQuery = useMedications();
-  const failedQueries = [todayQuery, peopleQuery, medicationsQuery].filter(({ isError }) => isError);
+  const failedQueries = [todayQuery, peopleQuery].filter(({ isError }) => isError);
 
   if (failedQueries.length > 0) {
     return (
@@ -25,19 +23,12 @@ export function TodayScreen({ route }: BottomTabScreenProps<TabParams, 'Today'>)
       </TabScreen>
     );
   }
-  if (!todayQuery.data || !peopleQuery.data || !medicationsQuery.data) {
+  if (!todayQuery.data || !peopleQuery.data) {
     return (
       <TabScreen title="Today">
         <LoadingState />
       </TabScreen>
     );
   }
-  return (
-    <DayView
-      today={todayQuery.data}
-      people={peopleQuery.data}
-      medications={medicationsQuery.data}
-      routeFocus={route.params?.focus}
-    />
-  );
+  return <DayView today={todayQuery.data} people={peopleQuery.data} routeFocus={route.params?.focus} />;
 }

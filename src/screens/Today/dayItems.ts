@@ -57,7 +57,9 @@ function listDoseItems(doses: readonly Dose[], person: Person, content: DayConte
     const medication = content.medications.find(({ id }) => id === dose.medicationId);
     const state = getDoseState(dose, content.now, content.lateThresholdMinutes);
     const unloggedState = getUnloggedState(dose.scheduledAt, content.now, content.lateThresholdMinutes);
-    return medication ? { kind: 'dose', key: dose.id, dose, state, unloggedState, person, medication } : [];
+    // A slot has one dose a day, so on another day the list keeps the slot's card and changes little in it.
+    const key = dose.slotId ?? dose.id;
+    return medication ? { kind: 'dose', key, dose, state, unloggedState, person, medication } : [];
   });
 }
 
@@ -68,7 +70,7 @@ function listGroupItems(group: readonly Dose[], person: Person, content: DayCont
   const medicationCount = new Set(openDoses.map(({ medicationId }) => medicationId)).size;
   if (!firstDose || medicationCount < Math.max(2, openDoses.length) || !canLogTogether(openDoses, content))
     return doseItems;
-  const key = `${person.id}/${firstDose.date}/${firstDose.time}`;
+  const key = `${person.id}/${firstDose.time}`;
   return [
     { kind: 'group', key, person, time: firstDose, doses: group.filter(isOutstanding), groupSize: group.length },
     ...doseItems,

@@ -2,6 +2,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { logDoses, type DoseLog } from '../../actions/doseActions';
 import type { Dose } from '../../domain/dose/dose';
 import type { Instant } from '../../domain/time/instant';
+import { useShowLogs } from '../../queries/useWeekDoses';
 import { useServices } from '../../services/ServicesContext';
 import { useDoseFeedback } from '../doses/useDoseFeedback';
 import type { DayKind } from './dayItems';
@@ -31,6 +32,7 @@ const NO_DOSE_IDS: ReadonlySet<string> = new Set();
 export function useDoseLogging(dayKind: DayKind, onBeforeCollapse: () => void): DoseLogging {
   const services = useServices();
   const feedback = useDoseFeedback();
+  const showLogs = useShowLogs();
   const [heldDoseIds, setHeldDoseIds] = useState(NO_DOSE_IDS);
   const [timeQuestion, setTimeQuestion] = useState<TimeQuestion | null>(null);
 
@@ -48,11 +50,12 @@ export function useDoseLogging(dayKind: DayKind, onBeforeCollapse: () => void): 
       const scheduledAt = Math.max(...doses.map((dose) => dose.scheduledAt));
       if (!(await feedback.confirmIfEarly(scheduledAt, log.takenAt ?? services.clock.getNow()))) return;
       await logDoses(services, doses, log).then((changes) => {
+        showLogs(changes);
         setHeldDoseIds((ids) => new Set([...ids, ...changes.map(({ doseId }) => doseId)]));
         feedback.showUndo(changes);
       }, feedback.showFailure);
     },
-    [feedback, services],
+    [feedback, services, showLogs],
   );
 
   const requestLog = useCallback<LogHandler>(
