@@ -134,6 +134,18 @@ describe('a course counted in doses', () => {
     expect(await listDoses('02-01', '02-28')).toHaveLength(5);
   });
 
+  it('keeps its total when it moves to Past and back before an edit has started', async () => {
+    const options = { times: ['08:00', '20:00'], schedule: { end: endAfterDoses(10) } };
+    const { services, id, setNow, edit, listDoses } = await setUp(options);
+    setNow('02-03T09:00');
+    await edit({ slots: [{}, {}, { time: '14:00' }], editStart: 'tomorrow' });
+    await markMedicationPast(services, id);
+
+    await markMedicationCurrent(services, id);
+
+    expect(await listDoses('02-01', '02-28')).toHaveLength(10);
+  });
+
   it('gets its last dose back when that is undone after an edit', async () => {
     const { services, setNow, edit, logFirstDose, listDoses } = await setUp({ schedule: { end: endAfterDoses(3) } });
     setNow('02-03T08:00');

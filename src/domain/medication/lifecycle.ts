@@ -1,6 +1,6 @@
 import { getStartOfDate } from '../schedule/boundary';
 import { expandPattern } from '../schedule/expandSchedule';
-import { applyPause, getActivePause } from '../schedule/pause';
+import { applyPause, applyResume } from '../schedule/pause';
 import { resolveNewSchedule } from '../schedule/resolveSchedule';
 import type { Schedule } from '../schedule/schedule';
 import { listOccurrences } from '../schedule/slotRule';
@@ -13,8 +13,8 @@ import type { MedicationState } from './planSave';
 export function applyMarkPast(state: MedicationState, boundary: LocalDateTime): Medication {
   const { medication } = state;
   if (getMedicationStatus(medication, boundary.date) === 'past') return medication;
-  // Clearing the planned resumption restores the dates that it moved.
-  const { schedule } = getActivePause(medication, boundary.date) ? applyPause(state, null, boundary) : medication;
+  // Resuming at once gives the schedule to return to: without a planned move, and with the doses that are left.
+  const { schedule } = applyResume({ ...state, medication: applyPause(state, null, boundary) }, 'keepDates', boundary);
   return { ...medication, schedule, markedPastOn: boundary.date, pause: null };
 }
 
