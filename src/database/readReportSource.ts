@@ -7,6 +7,7 @@ import type { SqlExecutor } from '../services/sqlStorage';
 import { listRecords } from './doseRecordRepository';
 import { listMedications } from './medicationRepository';
 import { findPerson } from './personRepository';
+import { getSettings } from './settingsRepository';
 import { listVersionsSince } from './slotRepository';
 
 const EARLIEST_DATE = '0000-01-01';
@@ -21,5 +22,6 @@ export async function readReportSource(sql: SqlExecutor, personId: string, range
   const medications = await listMedications(sql, personId);
   const versions = await listVersionsSince(sql, EARLIEST_DATE, { personId });
   const doses = listDoses(versions, await listRecords(sql, range, { personId }), range);
-  return { person, range, medications, versions, doses };
+  const { lateThresholdMinutes } = await getSettings(sql);
+  return { person, range, medications, versions, doses, lateThresholdMinutes };
 }

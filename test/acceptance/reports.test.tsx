@@ -29,10 +29,19 @@ describe('Reports', () => {
     expect(screen.getByText(/out of scheduled doses that have come due/)).toBeOnTheScreen();
   });
 
-  it('counts a dose as not logged once its time has come', async () => {
+  it('counts a dose as due once its time has come', async () => {
     const app = await openReports();
 
     await app.setNow('2027-01-14T20:00');
+
+    expect(screen.getByText('5 of 6 doses taken')).toBeOnTheScreen();
+    expect(screen.getByRole('img', { name: /Jan 14: 1 due now/ })).toBeOnTheScreen();
+  });
+
+  it('counts a dose as not logged after the late threshold', async () => {
+    const app = await openReports();
+
+    await app.setNow('2027-01-14T21:01');
 
     expect(screen.getByText('5 of 6 doses taken')).toBeOnTheScreen();
     expect(screen.getByRole('img', { name: /Jan 14: 1 not logged/ })).toBeOnTheScreen();

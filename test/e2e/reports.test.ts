@@ -9,7 +9,7 @@ import { printToPages } from './support/pdf';
 
 const LAST_30_DAYS = { from: '2026-12-16', to: '2027-01-14' };
 const SECTIONS = { includesCurrentMedications: true, includesPastMedications: true, includesDoseHistory: true };
-const DOSE_ROW_PATTERN = /^.*\d:\d\d [AP]M .* (Taken|Late|Missed|Skipped|Not logged)\b.*$/gm;
+const DOSE_ROW_PATTERN = /^.*\d:\d\d [AP]M .* (Taken|Late|Missed|Skipped|Not logged|Due)\b.*$/gm;
 
 async function printReport(context, services, personId, range = LAST_30_DAYS) {
   await shareReportPdf(services, await createReportDocument(services, { personId, range, ...SECTIONS }));
@@ -54,7 +54,7 @@ test('case 12: days before an edit keep their strength and quantity in the PDF',
   const { id } = await addMedication(services, personId, { name: 'Warfarin', strength: '5 mg' });
   services.clock.setNow('2027-02-11T07:00');
   await editMedication(services, id, { strength: '2 mg', slots: [{ quantity: 2 }] });
-  services.clock.setNow('2027-02-12T09:00');
+  services.clock.setNow('2027-02-12T10:00');
 
   const pages = await printReport(context, services, personId, { from: '2027-02-01', to: '2027-02-12' });
 

@@ -1,21 +1,25 @@
 import fc from 'fast-check';
 import { countOutcomes, describeOutcomes, getAdherence, listReportedDoses } from './adherence';
 
-const NOW = 1_000_000;
+const NOW = 100_000_000;
+const LATE_THRESHOLD_MINUTES = 60;
+const MINUTE_MS = 60_000;
 const buildDose = (fields = {}) => ({
   slotId: 'slot',
   isScheduled: true,
-  scheduledAt: NOW - 1,
+  scheduledAt: NOW - 61 * MINUTE_MS,
   record: null,
   ...fields,
 });
 const buildCounts = (counts) => ({ ...countOutcomes([]), ...counts });
-const listOutcomes = (fields) => listReportedDoses([buildDose(fields)], NOW).map(({ outcome }) => outcome);
+const listOutcomes = (fields) =>
+  listReportedDoses([buildDose(fields)], NOW, LATE_THRESHOLD_MINUTES).map(({ outcome }) => outcome);
 
 describe('listReportedDoses', () => {
   it.each([
-    ['an unlogged dose whose time has passed', {}, ['notLogged']],
-    ['an unlogged dose at exactly its time', { scheduledAt: NOW }, ['notLogged']],
+    ['an unlogged dose past the late threshold', {}, ['notLogged']],
+    ['an unlogged dose at exactly its time', { scheduledAt: NOW }, ['due']],
+    ['an unlogged dose at exactly the late threshold', { scheduledAt: NOW - 60 * MINUTE_MS }, ['due']],
     ['a dose that has only a note', { record: { status: 'pending' } }, ['notLogged']],
     ['an unlogged dose that is still ahead', { scheduledAt: NOW + 1 }, []],
     ['a dose logged ahead of its time', { scheduledAt: NOW + 1, record: { status: 'taken' } }, ['taken']],
@@ -29,7 +33,7 @@ describe('listReportedDoses', () => {
 
 describe('getAdherence', () => {
   it('counts taken and late doses out of all that came due', () => {
-    const counts = buildCounts({ taken: 160, late: 9, missed: 7, notLogged: 4 });
+    const counts = buildCounts({ taken: 160, late: 9, missed: 7, notLogged: 3, due: 1 });
 
     expect(getAdherence(counts)).toEqual({ takenCount: 169, dueCount: 180, percent: 94 });
   });

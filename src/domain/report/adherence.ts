@@ -1,8 +1,10 @@
 import type { Dose } from '../dose/dose';
+import { getUnloggedState } from '../dose/doseState';
 import { NO_BREAK_SPACE } from '../text/phrases';
 import type { Instant } from '../time/instant';
 
-export const SCHEDULED_OUTCOMES = ['taken', 'late', 'missed', 'skipped', 'notLogged'] as const;
+/** `due` is an unlogged dose that can still be taken on time. */
+export const SCHEDULED_OUTCOMES = ['taken', 'late', 'missed', 'skipped', 'notLogged', 'due'] as const;
 export type ScheduledOutcome = (typeof SCHEDULED_OUTCOMES)[number];
 export type Outcome = ScheduledOutcome | 'asNeeded';
 export type OutcomeCounts = Record<Outcome, number>;
@@ -15,7 +17,7 @@ export interface ReportedDose {
 export interface Adherence {
   /** Taken and late doses. */
   takenCount: number;
-  /** Taken, late, missed and unlogged doses. */
+  /** Taken, late, missed and unlogged doses, including those that are due now. */
   dueCount: number;
   /** A whole number that is 100 only when every dose was taken, and 0 only when none was. */
   percent: number;
@@ -31,36 +33,39 @@ export const OUTCOME_LABELS: Record<Outcome, string> = {
   missed: 'Missed',
   skipped: 'Skipped',
   notLogged: 'Not logged',
+  due: 'Due now',
   asNeeded: 'As needed',
 };
 
 /** Returns null for an unlogged dose that is still ahead or that an edit removed. A dose logged early counts. */
-function getOutcome({ slotId, record, isScheduled, scheduledAt }: Dose, now: Instant): Outcome | null {
+function getOutcome(dose: Dose, now: Instant, lateThresholdMinutes: number): Outcome | null {
+  const { slotId, record, isScheduled, scheduledAt } = dose;
   if (slotId === null) return 'asNeeded';
   if (record !== null && record.status !== 'pending') return record.status;
-  return isScheduled && scheduledAt <= now ? 'notLogged' : null;
+  if (!isScheduled || scheduledAt > now) return null;
+  return getUnloggedState(scheduledAt, now, lateThresholdMinutes) === 'due' ? 'due' : 'notLogged';
 }
 
 /** Returns the doses that are history at `now`, in the order of `doses`. */
-export function listReportedDoses(doses: readonly Dose[], now: Instant): ReportedDose[] {
+export function listReportedDoses(doses: readonly Dose[], now: Instant, lateThresholdMinutes: number): ReportedDose[] {
   const reportedDoses: ReportedDose[] = [];
   for (const dose of doses) {
-    const outcome = getOutcome(dose, now);
+    const outcome = getOutcome(dose, now, lateThresholdMinutes);
     if (outcome !== null) reportedDoses.push({ dose, outcome });
   }
   return reportedDoses;
 }
 
 export function countOutcomes(doses: readonly ReportedDose[]): OutcomeCounts {
-  const counts = { taken: 0, late: 0, missed: 0, skipped: 0, notLogged: 0, asNeeded: 0 };
+  const counts = { taken: 0, late: 0, missed: 0, skipped: 0, notLogged: 0, due: 0, asNeeded: 0 };
   for (const { outcome } of doses) counts[outcome] += 1;
   return counts;
 }
 
 /** Returns null when no dose has come due. */
-export function getAdherence({ taken, late, missed, notLogged }: OutcomeCounts): Adherence | null {
+export function getAdherence({ taken, late, missed, notLogged, due }: OutcomeCounts): Adherence | null {
   const takenCount = taken + late;
-  const dueCount = takenCount + missed + notLogged;
+  const dueCount = takenCount + missed + notLogged + due;
   if (dueCount === 0) return null;
   const minPercent = takenCount > 0 ? 1 : 0;
   const maxPercent = takenCount < dueCount ? 99 : 100;

@@ -1,6 +1,11 @@
 import { addMedication, addPerson, editMedication } from '../../../test/builders';
 import { createTestServices } from '../../../test/createTestServices';
-import { markMedicationPast, pauseMedication, resumeMedication } from '../../actions/medicationActions';
+import {
+  markMedicationCurrent,
+  markMedicationPast,
+  pauseMedication,
+  resumeMedication,
+} from '../../actions/medicationActions';
 import { readReportSource } from '../../database/readReportSource';
 import { describeSchedule } from '../schedule/describeSchedule';
 import { createDateFormatter } from '../time/dateFormatter';
@@ -94,6 +99,22 @@ describe('listDoseChanges', () => {
     expect(await describeChanges({ from: '2027-02-15', to: '2027-02-28' })).toEqual([
       '2027-02-20 resumed 1 tablet every day at 08:00',
     ]);
+  });
+
+  it('lists a finished pause as paused', async () => {
+    const { services, medication, describeChanges } = await setUp();
+    await pauseMedication(services, medication.id, null);
+    services.clock.setNow('2027-02-20T07:00');
+    await resumeMedication(services, medication.id, 'keepDates');
+
+    expect((await describeChanges(AFTER_START))[0]).toBe('2027-02-11 paused');
+  });
+
+  it('lists a completed course as stopped after it is started again', async () => {
+    const { services, medication, describeChanges } = await setUp({ schedule: { end: { kind: 'days', dayCount: 5 } } });
+    await markMedicationCurrent(services, medication.id);
+
+    expect((await describeChanges(AFTER_START))[0]).toBe('2027-02-06 stopped');
   });
 
   it('lists a medication marked as past as stopped', async () => {

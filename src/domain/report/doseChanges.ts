@@ -70,13 +70,18 @@ function mergePartialDays(regimens: readonly Regimen[]): Regimen[] {
   });
 }
 
+/** A gap that later doses follow is a pause, unless a course had run out. */
 function getStopKind(
   { pause, schedule, markedPastOn }: Medication,
-  date: CalendarDate,
+  { date, before }: Pick<DoseChange, 'date' | 'before'>,
   isLast: boolean,
 ): DoseChangeKind {
   if (pause !== null && pause.startDate <= date && date < (pause.resumption?.date ?? '9999-12-31')) return 'paused';
-  return isLast && markedPastOn === null && schedule.pattern.kind === 'asNeeded' ? 'madeAsNeeded' : 'stopped';
+  if (isLast) return markedPastOn === null && schedule.pattern.kind === 'asNeeded' ? 'madeAsNeeded' : 'stopped';
+  const isCourseOver = before.some(
+    ({ course }) => course !== null && addDays(course.firstDate, course.dayCount) <= date,
+  );
+  return isCourseOver ? 'stopped' : 'paused';
 }
 
 function listMedicationChanges(medication: Medication, versions: readonly SlotVersion[]): DoseChange[] {
@@ -88,7 +93,8 @@ function listMedicationChanges(medication: Medication, versions: readonly SlotVe
     }
     if (areEqualSets(previous.keys, keys)) return [];
     const change = { date, medication, before: previous.versions, after };
-    if (after.length === 0) return [{ ...change, kind: getStopKind(medication, date, index === regimens.length - 1) }];
+    if (after.length === 0)
+      return [{ ...change, kind: getStopKind(medication, change, index === regimens.length - 1) }];
     return [{ ...change, kind: previous.versions.length === 0 ? 'resumed' : 'changed' }];
   });
 }

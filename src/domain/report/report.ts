@@ -18,6 +18,7 @@ export interface ReportSource {
   versions: SlotVersion[];
   /** Of `range`. */
   doses: Dose[];
+  lateThresholdMinutes: number;
 }
 
 /** A source as it stands at `createdAt`. */
@@ -41,7 +42,7 @@ export function createReport(source: ReportSource, now: Instant): Report {
     createdAt: now,
     currentMedications: source.medications.filter((medication) => getMedicationStatus(medication, today) !== 'past'),
     pastMedications: source.medications.filter((medication) => getMedicationStatus(medication, today) === 'past'),
-    doses: listReportedDoses(source.doses, now),
+    doses: listReportedDoses(source.doses, now, source.lateThresholdMinutes),
   };
 }
 

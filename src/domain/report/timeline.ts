@@ -33,7 +33,7 @@ const MAX_BUCKET_COUNT = 92;
 const BUCKET_DAY_COUNTS = [1, 7, 30];
 const LONGEST_BUCKET_DAY_COUNT = 90;
 const MAX_DESCRIBED_BUCKET_COUNT = 31;
-const OUTCOME_GROUPS: Outcome[][] = [['late', 'taken'], ['missed', 'notLogged', 'skipped'], ['asNeeded']];
+const OUTCOME_GROUPS: Outcome[][] = [['late', 'taken'], ['missed', 'notLogged', 'due', 'skipped'], ['asNeeded']];
 
 /** Counts outcomes by day, or by week, month or quarter when `range` has more days than a phone can chart. */
 export function createTimeline(doses: readonly ReportedDose[], range: DateRange): Timeline {

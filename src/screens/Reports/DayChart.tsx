@@ -10,7 +10,7 @@ import { createStyles } from '../../theme/createStyles';
 import { SPACING } from '../../theme/layout';
 
 /** Top to bottom. Skipped doses are left out, as they are from adherence. */
-const SEGMENT_OUTCOMES = ['notLogged', 'missed', 'late', 'taken'] as const;
+const SEGMENT_OUTCOMES = ['due', 'notLogged', 'missed', 'late', 'taken'] as const;
 const CHART_HEIGHT = 52;
 const MAX_WEEKDAY_LABEL_COUNT = 7;
 const MAX_WIDE_BAR_COUNT = 45;
@@ -76,10 +76,11 @@ const useStyles = createStyles(({ colors }) => ({
   bar: { width: '100%', maxWidth: 24, height: CHART_HEIGHT, overflow: 'hidden', borderRadius: 6 },
   emptyBar: { height: 4, backgroundColor: colors.track },
   segment: { flexBasis: 0, minHeight: 3 },
-  // The opacities separate the outcomes by lightness as well as by hue.
+  // The opacity separates the outcomes by lightness as well as by hue.
   taken: { backgroundColor: colors.primary, opacity: 0.5 },
-  late: { backgroundColor: colors.late, opacity: 0.7 },
+  late: { backgroundColor: colors.lateFill },
   missed: { backgroundColor: colors.missed },
   notLogged: { backgroundColor: colors.border },
+  due: { backgroundColor: colors.primarySoft },
   asNeeded: { backgroundColor: colors.primary },
 }));

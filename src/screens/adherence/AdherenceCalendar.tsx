@@ -15,6 +15,7 @@ import { createTimeline } from '../../domain/report/timeline';
 import { getTrailingRange } from '../../domain/time/calendarDate';
 import { useDoseHistory } from '../../queries/useDoseHistory';
 import { useCalendarToday, useNow } from '../../queries/useNow';
+import { useSettings } from '../../queries/useSettings';
 import { SPACING } from '../../theme/layout';
 import { CalendarGrid } from './CalendarGrid';
 import { OutcomeBadges } from './OutcomeBadges';
@@ -35,6 +36,7 @@ function getHeadline(counts: OutcomeCounts): { figure: string; subject: string }
 export function AdherenceCalendar({ medicationId }: { medicationId: string }): ReactElement | null {
   const today = useCalendarToday();
   const now = useNow();
+  const { lateThresholdMinutes } = useSettings();
   const range = getTrailingRange(today, DAY_COUNT);
   const { data, isError, refetch } = useDoseHistory(medicationId, range);
 
@@ -43,7 +45,7 @@ export function AdherenceCalendar({ medicationId }: { medicationId: string }): R
     return <Banner kind="error" title={`The last ${DAY_COUNT} days didn’t load`} action={action} />;
   }
   if (data === undefined) return <LoadingState label={`Loading the last ${DAY_COUNT} days`} rowCount={1} />;
-  const doses = listReportedDoses(data, now);
+  const doses = listReportedDoses(data, now, lateThresholdMinutes);
   if (doses.length === 0) return null;
 
   const counts = countOutcomes(doses);

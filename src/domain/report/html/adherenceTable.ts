@@ -16,24 +16,29 @@ import { chunkByLineCount, estimateLineCount, renderHeaderRow, renderHeading, re
 
 const OUTCOMES: Outcome[] = [...SCHEDULED_OUTCOMES, 'asNeeded'];
 const NAME_WIDTH = 27;
-const HEADER_ROW = renderHeaderRow([
-  { label: 'Medication', widthPercent: NAME_WIDTH },
-  { label: 'Adherence', widthPercent: 20 },
-  ...OUTCOMES.map((outcome) => ({
-    label: OUTCOME_LABELS[outcome],
-    widthPercent: outcome === 'notLogged' || outcome === 'asNeeded' ? 10.5 : 8,
-    isNumeric: true,
-  })),
-]);
+const FIGURE_WIDTH = 18;
 const MAX_LINE_COUNT = 28;
 
-function renderRow(title: { name: string; strength: string }, counts: OutcomeCounts): Row {
+function renderAdherenceHeader(outcomes: readonly Outcome[]): Markup {
+  const widthPercent = (100 - NAME_WIDTH - FIGURE_WIDTH) / outcomes.length;
+  return renderHeaderRow([
+    { label: 'Medication', widthPercent: NAME_WIDTH },
+    { label: 'Adherence', widthPercent: FIGURE_WIDTH },
+    ...outcomes.map((outcome) => ({ label: OUTCOME_LABELS[outcome], widthPercent, isNumeric: true })),
+  ]);
+}
+
+function renderRow(
+  title: { name: string; strength: string },
+  counts: OutcomeCounts,
+  outcomes: readonly Outcome[],
+): Row {
   const adherence = getAdherence(counts);
   const figure =
     adherence === null
       ? markup`<span class="quiet">None due</span>`
       : markup`<b class="percent">${adherence.percent}%</b> ${adherence.takenCount} of ${adherence.dueCount}`;
-  const cells = OUTCOMES.map((outcome) =>
+  const cells = outcomes.map((outcome) =>
     counts[outcome] === 0
       ? markup`<td class="number zero">0</td>`
       : markup`<td class="number" data-label="${OUTCOME_LABELS[outcome]}">${counts[outcome]}</td>`,
@@ -45,6 +50,8 @@ function renderRow(title: { name: string; strength: string }, counts: OutcomeCou
 }
 
 export function renderAdherence({ medications, doses }: Report, subject: Markup): Markup[] {
+  const totalCounts = countOutcomes(doses);
+  const outcomes = OUTCOMES.filter((outcome) => outcome !== 'due' || totalCounts.due > 0);
   const dosesByMedicationId = groupBy(doses, ({ dose }) => dose.medicationId);
   const rows = medications.flatMap((medication) => {
     const medicationDoses = dosesByMedicationId.get(medication.id);
@@ -52,13 +59,13 @@ export function renderAdherence({ medications, doses }: Report, subject: Markup)
     // The row spans every strength that the range had, so it names one only when there was no other.
     const titles = new Set(medicationDoses.map(({ dose }) => `${dose.name}\n${dose.strength}`));
     const title = titles.size === 1 ? medicationDoses[0].dose : { name: medication.name, strength: '' };
-    return renderRow(title, countOutcomes(medicationDoses));
+    return renderRow(title, countOutcomes(medicationDoses), outcomes);
   });
 
-  const adherence = getAdherence(countOutcomes(doses));
+  const adherence = getAdherence(totalCounts);
   const summary =
     adherence !== null &&
     markup`<div class="summary"><p class="total">${adherence.percent}%</p><div><p><b>${describeAdherence(adherence)}</b></p><p class="quiet">${ADHERENCE_DEFINITION} “Not logged” means that nobody recorded whether the dose was taken.</p></div></div>`;
   const heading = markup`${renderHeading('Adherence', subject)}${summary}`;
-  return renderTables(heading, 'adherence', HEADER_ROW, chunkByLineCount(rows, MAX_LINE_COUNT));
+  return renderTables(heading, 'adherence', renderAdherenceHeader(outcomes), chunkByLineCount(rows, MAX_LINE_COUNT));
 }

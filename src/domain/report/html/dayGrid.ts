@@ -21,12 +21,13 @@ const SYMBOLS: Record<ScheduledOutcome, Markup> = {
   missed: markup`<b class="missed">M</b>`,
   skipped: markup`<b>S</b>`,
   notLogged: markup`<b>?</b>`,
+  due: markup`D`,
 };
 const EMPTY_CELL = markup`<td></td>`;
 const TAKEN_CELL = markup`<td>${SYMBOLS.taken}</td>`;
 const LEGEND = markup`<p class="legend">${SCHEDULED_OUTCOMES.map(
   (outcome) => markup`<span>${SYMBOLS[outcome]} ${OUTCOME_LABELS[outcome]}</span> `,
-)}<span><b>2</b> Number of as-needed doses</span> <span>Blank: no dose due</span> <span class="screen-only">Swipe the grid to see more days</span></p>`;
+)}<span><b>2</b> Number of as-needed doses</span> <span>Blank: no dose</span> <span class="screen-only">Swipe the grid to see more days</span></p>`;
 
 function renderCell(doses: NonEmptyArray<ReportedDose> | undefined): Markup {
   if (doses === undefined) return EMPTY_CELL;
