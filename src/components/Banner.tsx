@@ -4,12 +4,13 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
+import { use, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { TONE_COLORS, type Tone } from '../theme/colors';
 import { createStyles } from '../theme/createStyles';
 import { SPACING } from '../theme/layout';
 import { useTheme } from '../theme/theme';
+import { FooterContext } from './FooterContext';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -22,6 +23,9 @@ const KINDS = {
   warning: { tone: 'late', icon: TriangleAlert },
   error: { tone: 'missed', icon: CircleAlert },
 } satisfies Record<string, { tone: Tone; icon: LucideIcon }>;
+
+/** A banner in a footer covers the form, so its text grows less than body text. */
+const MAX_FOOTER_SCALE = 1.35;
 
 interface BannerProps {
   kind?: keyof typeof KINDS;
@@ -44,21 +48,24 @@ export function Banner({
   const styles = useStyles();
   const { colors, isLargeText } = useTheme();
   const { foreground, background } = TONE_COLORS[KINDS[kind].tone];
+  const isInFooter = use(FooterContext);
+  const maxScale = isInFooter ? MAX_FOOTER_SCALE : undefined;
+  const isStacked = isLargeText && !isInFooter;
   const isError = kind === 'error';
   useAnnouncement(isError ? [title, text].filter((part) => typeof part === 'string').join('. ') : undefined);
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }]}>
-      {!isLargeText && <Icon icon={icon} color={foreground} />}
+      {!isStacked && <Icon icon={icon} color={foreground} />}
       <View style={styles.body}>
         <View accessible role={isError ? 'alert' : undefined} style={styles.texts}>
-          {isLargeText && <Icon icon={icon} color={foreground} />}
+          {isStacked && <Icon icon={icon} color={foreground} />}
           {title !== undefined && (
-            <Text variant="secondary" weight="bold" color={foreground}>
+            <Text variant="secondary" weight="bold" color={foreground} maxScale={maxScale}>
               {title}
             </Text>
           )}
           {text !== undefined && (
-            <Text variant="secondary" color={foreground}>
+            <Text variant="secondary" color={foreground} maxScale={maxScale}>
               {text}
             </Text>
           )}

@@ -12,6 +12,7 @@ import { Screen, SCREEN_CONTENT_STYLE, ScreenFooter } from './Screen';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { useToastDismissal } from './ToastProvider';
 import { useBottomInset } from './useBottomInset';
+import { useScrollEdges } from './useScrollEdges';
 
 type ViewInstance = ComponentRef<typeof View>;
 
@@ -37,6 +38,7 @@ export function FormScreen({ footer, submitCount = 0, children, ...headerProps }
   const contentRef = useRef<ViewInstance>(null);
   const [errorViews] = useState(() => new Set<ViewInstance>());
   const [footerHeight, setFooterHeight] = useState(0);
+  const scrollEdgeProps = useScrollEdges(true);
   useToastDismissal();
 
   useEffect(() => {
@@ -51,6 +53,7 @@ export function FormScreen({ footer, submitCount = 0, children, ...headerProps }
     <Screen>
       <ScreenHeader {...headerProps} />
       <KeyboardAwareScrollView
+        {...scrollEdgeProps}
         ref={scrollRef}
         bottomOffset={footerHeight - bottomInset + SPACING.xxl}
         keyboardShouldPersistTaps="handled"

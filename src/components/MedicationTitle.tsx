@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { formatStrength } from '../domain/medication/quantity';
+import { preventNumberBreaks } from './preventNumberBreaks';
 import { Span, Text } from './Text';
 
 interface MedicationTitleProps {
@@ -8,13 +9,6 @@ interface MedicationTitleProps {
   /** `title` is the heading of a screen. */
   variant?: 'item' | 'title';
   align?: 'left' | 'center';
-}
-
-const WORD_JOINER = '\u2060';
-
-/** Keeps "25-100 mg" on one line, since its second half alone would read as another strength. */
-function preventNumberBreaks(strength: string): string {
-  return strength.replace(/(\d[-–/])(?=\d)/g, `$1${WORD_JOINER}`);
 }
 
 export const MedicationTitle = memo(function MedicationTitle({

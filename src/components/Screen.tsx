@@ -4,9 +4,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCREEN_MARGIN, SPACING } from '../theme/layout';
 import { useTheme } from '../theme/theme';
 import { FLOATING_ACTION_CLEARANCE } from './FloatingActionButton';
+import { FooterContext } from './FooterContext';
 import { LargeTitle, type LargeTitleProps } from './LargeTitle';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { useBottomInset } from './useBottomInset';
+import { useScrollEdges } from './useScrollEdges';
 
 /** The background and the top and side safe areas. */
 export function Screen({ children }: { children: ReactNode }): ReactElement {
@@ -22,7 +24,11 @@ export function Screen({ children }: { children: ReactNode }): ReactElement {
 export function ScreenFooter({ children }: { children: ReactNode }): ReactElement {
   const backgroundColor = useTheme().colors.background;
   const paddingBottom = useBottomInset() + SPACING.md;
-  return <View style={[styles.footer, { backgroundColor, paddingBottom }]}>{children}</View>;
+  return (
+    <View style={[styles.footer, { backgroundColor, paddingBottom }]}>
+      <FooterContext value>{children}</FooterContext>
+    </View>
+  );
 }
 
 interface ScreenBodyProps {
@@ -35,11 +41,13 @@ interface ScreenBodyProps {
 
 function ScreenBody({ isScrollable = true, footer, floatingAction, children }: ScreenBodyProps): ReactElement {
   const bottomInset = useBottomInset();
+  const scrollEdgeProps = useScrollEdges(Boolean(footer));
   const paddingBottom = (footer ? 0 : bottomInset) + (floatingAction ? FLOATING_ACTION_CLEARANCE : SPACING.xl);
   return (
     <>
       {isScrollable ? (
         <ScrollView
+          {...scrollEdgeProps}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[SCREEN_CONTENT_STYLE, { paddingBottom }]}
         >

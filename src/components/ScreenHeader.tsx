@@ -29,9 +29,11 @@ const MAX_BAR_SCALE = 1.4;
 export function ScreenHeader({ title, onBack, onCancel, action }: ScreenHeaderProps): ReactElement {
   const styles = useStyles();
   const { isLargeText } = useTheme();
+  // Equal sides center the title, but an enlarged action needs its own width.
+  const sideStyle = [styles.side, isLargeText && action !== undefined && styles.fittedSide];
   return (
     <View style={styles.bar}>
-      <View style={styles.side}>
+      <View style={sideStyle}>
         {onBack && <IconButton icon={ChevronLeft} label="Back" color="primary" iconSize={26} onPress={onBack} />}
         {onCancel && isLargeText && <IconButton icon={X} label="Cancel" color="primary" onPress={onCancel} />}
         {onCancel && !isLargeText && <HeaderButton label="Cancel" onPress={onCancel} />}
@@ -41,7 +43,7 @@ export function ScreenHeader({ title, onBack, onCancel, action }: ScreenHeaderPr
           {title}
         </Text>
       )}
-      <View style={[styles.side, styles.trailingSide]}>{action && <HeaderButton {...action} />}</View>
+      <View style={[sideStyle, styles.trailingSide]}>{action && <HeaderButton {...action} />}</View>
     </View>
   );
 }
@@ -61,10 +63,11 @@ const useStyles = createStyles(({ isLargeText }) => ({
   bar: { flexDirection: 'row', alignItems: 'center', minHeight: 52, paddingHorizontal: SPACING.sm },
   side: {
     flexGrow: 1,
-    flexBasis: isLargeText ? 'auto' : 0,
+    flexBasis: 0,
     flexDirection: 'row',
     minWidth: isLargeText ? MIN_TOUCH_TARGET : 84,
   },
+  fittedSide: { flexBasis: 'auto' },
   trailingSide: { justifyContent: 'flex-end' },
   title: { flexShrink: 1 },
   button: { flexShrink: 1, paddingHorizontal: SPACING.md },

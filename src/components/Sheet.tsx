@@ -6,12 +6,14 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../theme/createStyles';
 import { SCREEN_MARGIN, SPACING } from '../theme/layout';
+import { FooterContext } from './FooterContext';
 import { IconButton } from './IconButton';
 import { ModalHeading } from './ModalHeading';
 import { ModalLayer } from './ModalLayer';
 import { Overlay } from './OverlayProvider';
 import { Reveal } from './Reveal';
 import { useToastDismissal } from './ToastProvider';
+import { useScrollEdges } from './useScrollEdges';
 
 interface SheetPanelProps {
   title: string;
@@ -38,6 +40,7 @@ function SheetPanel({ title, onClose, footer, children }: SheetPanelProps): Reac
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const navigation = use(NavigationContext);
+  const scrollEdgeProps = useScrollEdges(Boolean(footer));
   useToastDismissal();
   useEffect(() => navigation?.addListener('blur', onClose), [navigation, onClose]);
   return (
@@ -48,10 +51,14 @@ function SheetPanel({ title, onClose, footer, children }: SheetPanelProps): Reac
             <ModalHeading title={title} maxScale={1.3} style={styles.title} />
             <IconButton icon={X} iconSize={20} label="Close" variant="surface" onPress={onClose} />
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView {...scrollEdgeProps} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          {footer ? (
+            <View style={styles.footer}>
+              <FooterContext value>{footer}</FooterContext>
+            </View>
+          ) : null}
         </Reveal>
       </KeyboardAvoidingView>
     </ModalLayer>
@@ -78,5 +85,5 @@ const useStyles = createStyles(({ colors }) => ({
   },
   title: { flex: 1, paddingLeft: SPACING.xs },
   content: { gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.lg },
-  footer: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
+  footer: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
 }));

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { CheckboxRow } from '../../components/CheckboxRow';
 import { Icon } from '../../components/Icon';
+import { preventNumberBreaks } from '../../components/preventNumberBreaks';
 import { Text } from '../../components/Text';
 import type { Candidate } from '../../domain/scan/candidates';
 import { createStyles } from '../../theme/createStyles';
@@ -26,7 +27,7 @@ export function CandidateRow({ candidate, isSelected, disabledReason, onChange }
     <View>
       <CheckboxRow
         label={label}
-        title={text}
+        title={preventNumberBreaks(text)}
         subtitle={detail}
         accessibilityLabel={[label, text, detail, warning].filter(Boolean).join(', ')}
         value={isSelected}
@@ -37,7 +38,7 @@ export function CandidateRow({ candidate, isSelected, disabledReason, onChange }
         <View aria-hidden style={styles.warning}>
           <Icon icon={TriangleAlert} color="late" size={isLargeText ? 20 : 17} />
           <Text variant="secondary" color="late" style={styles.warningText}>
-            {warning}
+            {preventNumberBreaks(warning)}
           </Text>
         </View>
       )}

@@ -5,6 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { ListGroup } from '../../components/Card';
 import { DoseStatusBadge } from '../../components/DoseStatusBadge';
 import { ListRow } from '../../components/ListRow';
+import { preventNumberBreaks } from '../../components/preventNumberBreaks';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
 import { useDateFormatter } from '../../components/useDateFormatter';
@@ -36,7 +37,7 @@ function HistoryRow({ record, detail }: { record: DoseRecord; detail: Medication
     <ListRow
       title={title}
       titleWeight="bold"
-      subtitle={intake === null ? amount : `${amount}\n${intake}`}
+      subtitle={preventNumberBreaks(intake === null ? amount : `${amount}\n${intake}`)}
       value={<DoseStatusBadge state={state} />}
       hasChevron={false}
       accessibilityLabel={[title, amount, intake, note, DOSE_STATE_LABELS[state]].filter(Boolean).join(', ')}

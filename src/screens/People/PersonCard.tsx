@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { MedicationIcon } from '../../components/MedicationIcon';
 import { PersonAvatar } from '../../components/PersonAvatar';
+import { preventNumberBreaks } from '../../components/preventNumberBreaks';
 import { ProgressRing } from '../../components/ProgressRing';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -87,8 +88,8 @@ export function PersonCard({ overview, onPress }: { overview: PersonOverview; on
             )}
           </View>
         )}
-        {restOfDay !== null && <Text variant="secondary">{restOfDay}</Text>}
         <BadgeList badges={badges} />
+        {restOfDay !== null && <Text variant="secondary">{preventNumberBreaks(restOfDay)}</Text>}
       </Card>
     </Touchable>
   );
