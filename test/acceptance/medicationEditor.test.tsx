@@ -86,6 +86,16 @@ describe('a restart', () => {
     expect(await getDoses(services, '2027-02-01')).toMatchObject([{ name: 'Warfarin' }]);
   });
 
+  it('asks to check the start date of a new medication that is reopened on a later day', async () => {
+    const app = await openNewMedication();
+    await enterText('Name', 'Amoxicillin');
+    await app.runEvent(() => app.services.setForeground(false));
+
+    await app.restart(() => app.services.clock.setNow('2027-02-02T07:00'));
+
+    expect(await screen.findByText(/The start date is before today/)).toBeOnTheScreen();
+  });
+
   it('reopens an edit that was autosaved while typing', async () => {
     const app = await openLisinopril();
     await enterText('Strength', '20 mg');

@@ -12,6 +12,35 @@ describe('changeForm', () => {
     });
   });
 
+  it('does not turn 5 mL into 5 tablets', () => {
+    const liquid = buildNewValues({ form: 'liquid', schedule: { unit: 'mL' }, slots: [{ quantity: '5' }] });
+
+    expect(changeForm(liquid, 'tablet').schedule).toMatchObject({ unit: 'tablet', slots: [{ quantity: '' }] });
+  });
+
+  it('clears the quantities of taper steps and as-needed doses', () => {
+    const steps = [{ quantity: '4', dayCount: '3' }];
+    const values = buildNewValues({ pattern: { kind: 'taper', steps }, asNeeded: { quantity: '2' } });
+
+    expect(changeForm(values, 'inhaler').schedule).toMatchObject({
+      pattern: { steps: [{ quantity: '', dayCount: '3' }] },
+      asNeeded: { quantity: '' },
+    });
+  });
+
+  it('keeps a number of tablets as a number of capsules', () => {
+    const { schedule } = changeForm(buildNewValues({ slots: [{ quantity: '2' }] }), 'capsule');
+
+    expect(schedule).toMatchObject({ unit: 'capsule', slots: [{ quantity: '2' }] });
+  });
+
+  it.each([
+    ['inhaler', '1'],
+    ['liquid', ''],
+  ])('starts the form %s with the quantity "%s"', (form, quantity) => {
+    expect(changeForm(buildNewValues(), form).schedule.slots).toMatchObject([{ quantity }]);
+  });
+
   it('keeps what the user changed', () => {
     const changes = { route: 'ear', appearance: { shape: 'ovalTablet', color: 'red' }, schedule: { unit: 'mg' } };
 

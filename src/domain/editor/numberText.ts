@@ -13,6 +13,11 @@ export function toQuantityText(quantity: number, unit: DoseUnit): string {
   return parseQuantity(text).isValid ? text : `${text}0`;
 }
 
+/** One tablet or puff is the usual dose, but a volume has no usual value. */
+export function getDefaultQuantityText(unit: DoseUnit): string {
+  return unit === 'mL' ? '' : '1';
+}
+
 /** Returns 0, which no count's schema accepts, for text that is not a whole number. */
 export function parseCount(text: string): number {
   const result = parseQuantity(text);

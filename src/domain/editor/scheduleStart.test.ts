@@ -42,6 +42,12 @@ describe('getAnchorDate', () => {
 
     expect(getEditedAnchorDate(stored, { startDate: '2027-01-16' })).toBe('2027-01-16');
   });
+
+  it('moves with the start date when a course that has not begun starts earlier', () => {
+    const stored = { startDate: '2027-01-20', end: { kind: 'days', dayCount: 10 } };
+
+    expect(getEditedAnchorDate(stored, { startDate: '2027-01-16' })).toBe('2027-01-16');
+  });
 });
 
 describe('getFirstDoseTime', () => {
@@ -55,6 +61,16 @@ describe('getFirstDoseTime', () => {
 
   it('returns null when the earliest slot is chosen', () => {
     expect(getFirstDoseTime(buildNewValues({ slots, schedule: { firstSlotId: 'morning' } }), NEW_CONTEXT)).toBeNull();
+  });
+
+  it('moves with the slot of the stored first dose', () => {
+    const { values, context } = buildStoredEditor({
+      startDate: TODAY,
+      times: ['08:00', '14:00'],
+      firstDoseTime: '14:00',
+    });
+
+    expect(getFirstDoseTime(changeValues(values, { slots: [{}, { time: '13:00' }] }), context)).toBe('13:00');
   });
 
   it('drops the stored time when day 1 moves to today', () => {

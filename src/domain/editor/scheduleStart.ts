@@ -35,18 +35,22 @@ export function getAnchorDate({ schedule, startDate }: StartValues, { stored, to
   if (stored === null) return startDate;
   if (!continuesCount(schedule, stored.schedule)) return getLaterDate(today, startDate);
   const { anchorDate } = stored.schedule;
-  // Postponing a course that had not begun before today must not cut off its first days.
-  return anchorDate >= today ? getLaterDate(anchorDate, startDate) : anchorDate;
+  if (anchorDate < today) return anchorDate;
+  // A course that had not begun before today moves with its start date, or it would lose or gain days.
+  return anchorDate === stored.startDate ? startDate : getLaterDate(anchorDate, startDate);
 }
 
-/** Until the user chooses a first dose, the stored one holds for as long as day 1 does. */
+/** Until the user chooses a first dose, the stored one holds for as long as day 1 does, and moves with its slot. */
 export function getFirstDoseTime(values: StartValues, context: EditorContext): ClockTime | null {
   const { slots, firstSlotId, pattern } = values.schedule;
   if (pattern.kind === 'asNeeded') return null;
-  const firstSlot = slots.find(({ id }) => id === firstSlotId);
-  if (firstSlot) return slots.some(({ time }) => time < firstSlot.time) ? firstSlot.time : null;
   const stored = context.stored?.schedule;
-  return stored?.anchorDate === getAnchorDate(values, context) ? stored.firstDoseTime : null;
+  const storedTime = stored?.anchorDate === getAnchorDate(values, context) ? stored.firstDoseTime : null;
+  const chosenSlot = slots.find(({ id }) => id === firstSlotId);
+  const storedSlotId = stored?.slots.find(({ time }) => time === storedTime)?.id;
+  const firstSlot = chosenSlot ?? slots.find(({ id, time }) => id === storedSlotId && time !== storedTime);
+  if (firstSlot === undefined) return storedTime;
+  return slots.some(({ time }) => time < firstSlot.time) ? firstSlot.time : null;
 }
 
 /** Returns one slot for each time at which the first dose can be. Empty when day 1 has no doses in the app. */

@@ -2,7 +2,7 @@ import type { DoseUnit } from '../medication/quantity';
 import type { AsNeededRule, Pattern, ScheduleInput, Slot } from '../schedule/schedule';
 import type { CalendarDate } from '../time/calendarDate';
 import type { PatternValues, ScheduleValues, SlotValues } from './editorValues';
-import { toQuantityText } from './numberText';
+import { getDefaultQuantityText, toQuantityText } from './numberText';
 
 /** Returns a schedule with no kind and no times. */
 export function createEmptyScheduleValues(unit: DoseUnit, today: CalendarDate): ScheduleValues {
@@ -23,7 +23,12 @@ export function createEmptyScheduleValues(unit: DoseUnit, today: CalendarDate): 
     anchorDate: null,
     firstSlotId: null,
     end: { kind: 'none', date: null, dayCount: '', doseCount: '' },
-    asNeeded: { isBesideSchedule: false, quantity: '1', maxDosesPer24Hours: '', minIntervalHours: '' },
+    asNeeded: {
+      isBesideSchedule: false,
+      quantity: getDefaultQuantityText(unit),
+      maxDosesPer24Hours: '',
+      minIntervalHours: '',
+    },
   };
 }
 
@@ -53,7 +58,8 @@ function toSlotValues(slot: Slot, { pattern, unit }: ScheduleInput): SlotValues 
   return {
     id: slot.id,
     time: slot.time,
-    quantity: toQuantityText(slot.quantity, unit),
+    // A taper's quantities are in its steps, so another kind must not start from the slot's placeholder.
+    quantity: pattern.kind === 'taper' ? '' : toQuantityText(slot.quantity, unit),
     // With all days preselected, tapping Monday would leave a weekly medication on the six other days.
     weekdayMask: pattern.kind === 'weekdays' ? slot.weekdayMask : 0,
     alternateQuantity: slot.alternateQuantity === null ? '' : toQuantityText(slot.alternateQuantity, unit),

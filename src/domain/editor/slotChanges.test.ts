@@ -25,6 +25,27 @@ describe('applyPreset', () => {
     expect(applyTimesPerDay(schedule, 2).slots.map(({ id }) => id)).toEqual(['first', 'second']);
   });
 
+  it('keeps an evening quantity in the evening when a time is added', () => {
+    const schedule = buildSchedule([
+      { time: '07:00', quantity: '1' },
+      { time: '21:00', quantity: '2' },
+    ]);
+
+    expect(applyTimesPerDay(schedule, 3).slots.map(({ quantity }) => quantity)).toEqual(['1', '1', '2']);
+  });
+
+  it('gives each group of weekdays every time', () => {
+    const firstDays = { quantity: '1', weekdayMask: createWeekdayMask([1, 3, 5]) };
+    const otherDays = { quantity: '½', weekdayMask: createWeekdayMask([0, 2, 4, 6]) };
+
+    expect(applyTimesPerDay(buildSchedule([firstDays, otherDays], 'weekdays'), 2).slots).toMatchObject([
+      { ...firstDays, time: '08:00' },
+      { ...otherDays, time: '08:00' },
+      { ...firstDays, time: '20:00' },
+      { ...otherDays, time: '20:00' },
+    ]);
+  });
+
   it('gives added slots the quantity of the first', () => {
     const { slots } = applyTimesPerDay(buildSchedule([{ quantity: '5' }]), 3);
 

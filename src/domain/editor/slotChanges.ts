@@ -1,29 +1,48 @@
 import { listPresetTimes, type TimePreset } from '../schedule/presets';
-import { addClockMinutes, type ClockTime } from '../time/clockTime';
+import { addClockMinutes, getHour, getMinute, type ClockTime } from '../time/clockTime';
 import { compareDisplayTimes, PERIODS, type Period } from '../time/period';
 import { EVERY_DAY } from '../time/weekdays';
 import type { ScheduleValues, SlotValues } from './editorValues';
+import { getDefaultQuantityText } from './numberText';
 
 export interface SlotDefaults {
   defaultTimes: Record<Period, ClockTime>;
   createId: () => string;
 }
 
-const DEFAULT_SLOT = { quantity: '1', weekdayMask: 0, alternateQuantity: '' };
+const MINUTES_PER_DAY = 24 * 60;
 
-/**
- * Returns, for each of `times`, the slot that it continues: the one at the same time, or else the next unmatched one.
- * A slot's id identifies its doses, so a dose that was logged today does not come due again.
- */
-export function matchSlots(times: readonly ClockTime[], slots: readonly SlotValues[]): (SlotValues | undefined)[] {
-  const unmatchedSlots = [...slots];
-  const matchesByTime = times.map((time) => {
-    const index = unmatchedSlots.findIndex((slot) => slot.time === time);
-    return index === -1 ? undefined : unmatchedSlots.splice(index, 1)[0];
-  });
-  return matchesByTime.map((slot) => slot ?? unmatchedSlots.shift());
+function createDefaultSlot({ unit }: ScheduleValues): Omit<SlotValues, 'id' | 'time'> {
+  return { quantity: getDefaultQuantityText(unit), weekdayMask: 0, alternateQuantity: '' };
 }
 
+/** Returns the shorter way around the clock face. */
+function countMinutesApart(first: ClockTime, second: ClockTime): number {
+  const minuteCount = Math.abs((getHour(first) - getHour(second)) * 60 + getMinute(first) - getMinute(second));
+  return Math.min(minuteCount, MINUTES_PER_DAY - minuteCount);
+}
+
+/**
+ * Returns, for each of `times`, the candidate that it continues, pairing the nearest times first. An evening quantity
+ * thus stays in the evening, and a slot keeps its id, so a dose that was logged today does not come due again.
+ */
+export function matchByTime<Candidate extends { time: ClockTime }>(
+  times: readonly ClockTime[],
+  candidates: readonly Candidate[],
+): (Candidate | undefined)[] {
+  const pairs = times
+    .flatMap((time, index) =>
+      candidates.map((candidate) => ({ index, candidate, minuteCount: countMinutesApart(time, candidate.time) })),
+    )
+    .sort((first, second) => first.minuteCount - second.minuteCount);
+  const matches = times.map((): Candidate | undefined => undefined);
+  for (const { index, candidate } of pairs) {
+    if (matches[index] === undefined && !matches.includes(candidate)) matches[index] = candidate;
+  }
+  return matches;
+}
+
+/** Slots that share a time on different weekdays move together, so that each day gets every time of the preset. */
 export function applyPreset(
   schedule: ScheduleValues,
   preset: TimePreset,
@@ -31,11 +50,18 @@ export function applyPreset(
   firstTime = schedule.hourly?.firstTime ?? schedule.slots[0]?.time ?? defaultTimes.morning,
 ): ScheduleValues {
   const times = listPresetTimes(preset, defaultTimes, firstTime);
-  const matches = matchSlots(times, schedule.slots);
-  const template = schedule.slots[0] ?? DEFAULT_SLOT;
+  const groups = [...new Set(schedule.slots.map(({ time }) => time))].map((time) => ({
+    time,
+    slots: schedule.slots.filter((slot) => slot.time === time),
+  }));
+  const matches = matchByTime(times, groups);
+  const templates = groups[0]?.slots ?? [createDefaultSlot(schedule)];
   return {
     ...schedule,
-    slots: times.map((time, index) => ({ ...(matches[index] ?? { ...template, id: createId() }), time })),
+    slots: times.flatMap((time, index) => {
+      const slots = matches[index]?.slots ?? templates.map((template) => ({ ...template, id: createId() }));
+      return slots.map((slot) => ({ ...slot, time }));
+    }),
     hourly: preset.kind === 'everyHours' ? { hourCount: preset.hourCount, firstTime } : null,
   };
 }
@@ -68,7 +94,11 @@ function suggestTime(slots: readonly SlotValues[], defaultTimes: SlotDefaults['d
 /** Adds a later time with the quantity and days of the last slot. */
 export function addSlot(schedule: ScheduleValues, { defaultTimes, createId }: SlotDefaults): ScheduleValues {
   const { slots } = schedule;
-  const slot = { ...(slots.at(-1) ?? DEFAULT_SLOT), id: createId(), time: suggestTime(slots, defaultTimes) };
+  const slot = {
+    ...(slots.at(-1) ?? createDefaultSlot(schedule)),
+    id: createId(),
+    time: suggestTime(slots, defaultTimes),
+  };
   return { ...schedule, slots: [...slots, slot], hourly: null };
 }
 

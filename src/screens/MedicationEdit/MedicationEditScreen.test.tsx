@@ -138,6 +138,7 @@ describe('the name', () => {
 
     await press(/^Amoxicillin,/);
     await press(/^400 mg\/5 mL,/);
+    await enterText('Quantity, time 1', '5');
 
     expect(await editor.save()).toMatchObject({
       name: 'Amoxicillin',
@@ -188,6 +189,7 @@ describe('the supply', () => {
   it('is counted again after the unit changes', async () => {
     const editor = await renderEditor({ stored: { supplyCount: 6 } });
     await chooseOption('Form', 'Liquid');
+    await enterText('Quantity, time 1', '5');
     await editor.save();
     expect(screen.getByRole('alert')).toHaveTextContent('The unit changed. Enter the supply again, in mL.');
 

@@ -32,6 +32,12 @@ interface MedicationEditorProps {
   isRestored: boolean;
 }
 
+const RESTORE_NOTICE = { text: 'Your unsaved changes were kept.' };
+const EARLIER_START_NOTICE = {
+  kind: 'warning',
+  text: `${RESTORE_NOTICE.text} The start date is before today, so check it.`,
+} as const;
+
 export function MedicationEditor({ title, initialValues, isRestored }: MedicationEditorProps): ReactElement {
   const navigation = useNavigation();
   const dialog = useDialog();
@@ -44,6 +50,8 @@ export function MedicationEditor({ title, initialValues, isRestored }: Medicatio
   });
   const { isDirty, submitCount } = form.formState;
   const [isRestoreNoticeVisible, setIsRestoreNoticeVisible] = useState(isRestored);
+  // A draft from an earlier day counts its course from that day, which only the user can confirm.
+  const restoreNotice = stored === null && initialValues.startDate < today ? EARLIER_START_NOTICE : RESTORE_NOTICE;
 
   const startsUnsaved = isRestored || (stored === null && initialValues.isFromScan);
   const draft = useDraftAutosave({
@@ -81,9 +89,7 @@ export function MedicationEditor({ title, initialValues, isRestored }: Medicatio
         <View style={styles.person}>
           <PersonLine person={data.person} />
         </View>
-        {isRestoreNoticeVisible && (
-          <Banner text="Your unsaved changes were kept." onDismiss={() => setIsRestoreNoticeVisible(false)} />
-        )}
+        {isRestoreNoticeVisible && <Banner {...restoreNotice} onDismiss={() => setIsRestoreNoticeVisible(false)} />}
         {initialValues.scannedFields.length > 0 && <VerificationSection />}
         <EssentialsSection />
         <DuplicateWarning />

@@ -42,6 +42,9 @@ export function ScheduleSummary(): ReactElement {
   const lines = result.isValid
     ? describeOutlook(result.input, data.state, now, formatter)
     : [...result.errors.values()].slice(0, 1);
+  const storedSentence = context.stored && describeSchedule(context.stored, formatter);
+  // A stray tap can turn a weekly schedule into a daily one, so a change is shown beside what it replaces.
+  if (result.isValid && storedSentence !== null && storedSentence !== sentence) lines.push(`Was: ${storedSentence}`);
   const color = result.isValid ? 'primary' : 'textSecondary';
   return (
     <ScrollView

@@ -44,7 +44,7 @@ export function KindPicker({ value, onChange }: KindPickerProps): ReactElement {
             title={otherKind.label}
             titleWeight="bold"
             subtitle={otherKind.description}
-            accessibilityLabel={`Kind of schedule, ${otherKind.label}`}
+            accessibilityLabel={`Kind of schedule, ${otherKind.label}, ${otherKind.description}`}
             onPress={() => setIsSheetOpen(true)}
           />
         </ListGroup>

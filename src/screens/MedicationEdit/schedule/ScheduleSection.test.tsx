@@ -37,7 +37,7 @@ describe('times', () => {
     await chooseValue('Starting at', '07:00');
 
     const timeLabels = screen.getAllByRole('button', { name: /^Time \d/ }).map(({ props }) => props.accessibilityLabel);
-    expect(timeLabels).toEqual(['Time 1, 07:00', 'Time 2, 15:00', 'Time 3, 23:00']);
+    expect(timeLabels).toEqual(['Time 1, Morning, 07:00', 'Time 2, Afternoon, 15:00', 'Time 3, Evening, 23:00']);
     await editor.save();
     expect((await getDoses(editor.services, '2027-03-14')).map(({ time }) => time)).toEqual([
       '07:00',
@@ -108,6 +108,26 @@ describe('kinds', () => {
     await editor.save();
 
     expect(await listQuantities(editor.services, '2027-01-14', '2027-01-16')).toEqual([1, 2, 1]);
+  });
+
+  it('shows the stored schedule beside a changed one', async () => {
+    const pattern = { kind: 'interval', intervalCount: 1, intervalUnit: 'week' };
+    await renderEditor({ stored: { schedule: { pattern } } });
+
+    await press('Daily', 'radio');
+
+    expectSummary(/^1\stablet every day.*Was: 1\stablet .*Thursday/);
+  });
+
+  it('asks for a quantity when a stored taper becomes daily', async () => {
+    const editor = await renderEditor({
+      stored: { schedule: { pattern: { kind: 'taper', steps: [{ quantity: 4, dayCount: 5 }] } } },
+    });
+    await press('Daily', 'radio');
+
+    await editor.save();
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Enter a quantity.');
   });
 
   it('changes a taper midway without changing earlier days', async () => {

@@ -3,13 +3,12 @@ import { get, useController, useWatch } from 'react-hook-form';
 import { Banner } from '../../../components/Banner';
 import { FieldError } from '../../../components/FieldError';
 import { SectionHeader } from '../../../components/SectionHeader';
-
 import type { EditorValues } from '../../../domain/editor/editorValues';
 import { getAnchorDate } from '../../../domain/editor/scheduleStart';
 import { useEditorSession } from '../editorSession';
 import { ScanMark } from '../fields/ScanMark';
-import { DoseFields } from './DoseFields';
 import { CourseFields } from './CourseFields';
+import { DoseFields } from './DoseFields';
 import { FrequencyFields } from './FrequencyFields';
 import { KindPicker } from './KindPicker';
 import { PatternFields } from './PatternFields';
@@ -46,9 +45,8 @@ export function ScheduleSection(): ReactElement {
       {kind === 'taper' && <TaperSteps {...props} anchorDate={getAnchorDate(values, context)} />}
       {hasTimes && <FrequencyFields {...props} />}
       {hasTimes && <SlotList {...props} />}
-      {kind === 'asNeeded' && <DoseFields {...props} />}
+      {kind !== null && <DoseFields {...props} />}
       {kind !== null && <CourseFields {...props} values={values} />}
-      {hasTimes && <DoseFields {...props} />}
     </>
   );
 }

@@ -21,8 +21,8 @@ interface SlotCardProps extends ScheduleProps {
 
 type QuantityField = 'quantity' | 'alternateQuantity';
 
-/** Decided for all cards alike, so that they do not wrap differently from one another. */
-const ONE_ROW_LIMITS = { minScreenWidth: 390, maxUnitLength: 8 };
+/** In points at the default text size: the margins, the longest time and a stepper, and each letter of its unit. */
+const ROW_WIDTH = { withoutUnit: 310, unitCharacter: 7 };
 
 export function SlotCard({ schedule, onChange, getError, slot, index }: SlotCardProps): ReactElement {
   const { kind } = schedule.pattern;
@@ -30,9 +30,9 @@ export function SlotCard({ schedule, onChange, getError, slot, index }: SlotCard
   const hasOneQuantity = kind !== 'taper' && kind !== 'alternating';
   const { width } = useSafeAreaFrame();
   const { fontScale } = useTheme();
-  const isQuantityBesideTime =
-    width / fontScale >= ONE_ROW_LIMITS.minScreenWidth &&
-    getUnitLabel(schedule.unit, 2).length <= ONE_ROW_LIMITS.maxUnitLength;
+  // Estimated for all cards alike, so that they do not wrap differently from one another.
+  const rowWidth = ROW_WIDTH.withoutUnit + getUnitLabel(schedule.unit, 2).length * ROW_WIDTH.unitCharacter;
+  const isQuantityBesideTime = rowWidth * fontScale <= width;
   const change = (changes: Partial<SlotValues>): void => onChange(changeSlot(schedule, slot.id, changes));
   const renderError = (field: keyof SlotValues): ReactElement => (
     <FieldError message={getError(`slots.${index}.${field}`)} />
@@ -86,7 +86,7 @@ export function SlotCard({ schedule, onChange, getError, slot, index }: SlotCard
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.sm, padding: SPACING.md },
+  card: { gap: SPACING.sm, padding: SPACING.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', rowGap: SPACING.sm },
-  label: { flexGrow: 1, paddingLeft: SPACING.xs },
+  label: { flexGrow: 1, paddingLeft: SPACING.sm },
 });

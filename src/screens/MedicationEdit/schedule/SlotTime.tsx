@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDialog } from '../../../components/DialogProvider';
 import { PeriodIcon } from '../../../components/PeriodIcon';
 import { TimePickerSheet } from '../../../components/PickerSheet';
@@ -9,8 +9,7 @@ import { useDateFormatter } from '../../../components/useDateFormatter';
 import { capitalize } from '../../../domain/text/phrases';
 import type { ClockTime } from '../../../domain/time/clockTime';
 import { getPeriod, PERIOD_LABELS, PERIODS } from '../../../domain/time/period';
-import { createStyles } from '../../../theme/createStyles';
-import { RADIUS, SPACING } from '../../../theme/layout';
+import { SPACING } from '../../../theme/layout';
 import { useEditorSession } from '../editorSession';
 
 interface SlotTimeProps {
@@ -21,7 +20,6 @@ interface SlotTimeProps {
 
 /** A slot's time and the period that follows from it. Choosing a period sets that period's default time. */
 export function SlotTime({ slotName, value, onChange }: SlotTimeProps): ReactElement {
-  const styles = useStyles();
   const dialog = useDialog();
   const { formatTime } = useDateFormatter();
   const { defaultTimes } = useEditorSession().slotDefaults;
@@ -42,13 +40,12 @@ export function SlotTime({ slotName, value, onChange }: SlotTimeProps): ReactEle
       <Touchable
         aria-label={`Part of the day, ${slotName}, ${PERIOD_LABELS[period]}`}
         onPress={() => void choosePeriod()}
+        style={styles.period}
       >
-        <View style={styles.periodCircle}>
-          <PeriodIcon period={period} size={20} />
-        </View>
+        <PeriodIcon period={period} size={22} />
       </Touchable>
       <Touchable
-        aria-label={`${capitalize(slotName)}, ${formatTime(value)}`}
+        aria-label={`${capitalize(slotName)}, ${PERIOD_LABELS[period]}, ${formatTime(value)}`}
         onPress={() => setIsPickerOpen(true)}
         style={styles.time}
       >
@@ -64,14 +61,8 @@ export function SlotTime({ slotName, value, onChange }: SlotTimeProps): ReactEle
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  row: { flexDirection: 'row', flexGrow: 1, alignItems: 'center' },
-  periodCircle: {
-    alignSelf: 'flex-start',
-    marginRight: SPACING.sm,
-    padding: 10,
-    borderRadius: RADIUS.round,
-    backgroundColor: colors.surfaceMuted,
-  },
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexGrow: 1, alignItems: 'center', marginLeft: -SPACING.sm },
+  period: { alignItems: 'center' },
   time: { flexGrow: 1 },
-}));
+});
