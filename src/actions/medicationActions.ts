@@ -10,25 +10,35 @@ import { getTodayBoundary } from '../domain/schedule/boundary';
 import { applyPause, applyResume } from '../domain/schedule/pause';
 import { reviseVersions } from '../domain/schedule/reviseVersions';
 import type { Pause, ResumeMode } from '../domain/schedule/schedule';
-import type { LocalDateTime } from '../domain/time/instant';
+import type { Instant, LocalDateTime } from '../domain/time/instant';
 import type { CoreServices } from '../services/services';
+import type { SqlExecutor } from '../services/sqlStorage';
 import { deletePhotoFiles } from './photoFiles';
 
+type MedicationChange = (state: MedicationState, boundary: LocalDateTime) => Medication;
+
 /** Stores the changed medication and replaces its doses from today on. */
-async function changeFromToday(
+export async function writeChangeFromToday(
+  sql: SqlExecutor,
+  medicationId: string,
+  now: Instant,
+  applyChange: MedicationChange,
+): Promise<void> {
+  const boundary = getTodayBoundary(now);
+  const state = await readMedicationState(sql, medicationId, now);
+  if (state === null) throw new NotFoundError('medication', medicationId);
+  const medication = { ...applyChange(state, boundary), updatedAt: now };
+  await medicationTable.upsert(sql, medication);
+  await replaceVersions(sql, medicationId, reviseVersions(state.versions, medication, boundary));
+}
+
+function changeFromToday(
   { clock, database }: CoreServices,
   medicationId: string,
-  applyChange: (state: MedicationState, boundary: LocalDateTime) => Medication,
+  applyChange: MedicationChange,
 ): Promise<void> {
   const now = clock.getNow();
-  const boundary = getTodayBoundary(now);
-  await database.write(async (sql) => {
-    const state = await readMedicationState(sql, medicationId, now);
-    if (state === null) throw new NotFoundError('medication', medicationId);
-    const medication = { ...applyChange(state, boundary), updatedAt: now };
-    await medicationTable.upsert(sql, medication);
-    await replaceVersions(sql, medicationId, reviseVersions(state.versions, medication, boundary));
-  });
+  return database.write((sql) => writeChangeFromToday(sql, medicationId, now, applyChange));
 }
 
 export function markMedicationPast(services: CoreServices, medicationId: string): Promise<void> {

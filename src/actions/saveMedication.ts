@@ -3,11 +3,13 @@ import { listPhotos, replacePhotos } from '../database/photoRepository';
 import { readMedicationState } from '../database/readMedicationState';
 import { replaceVersions } from '../database/slotRepository';
 import { addsDoseAfterLog } from '../domain/medication/addedDoses';
+import { applyMarkPast } from '../domain/medication/lifecycle';
 import { medicationInputSchema } from '../domain/medication/medicationSchema';
 import { MAX_PHOTO_COUNT, type Photo } from '../domain/medication/photo';
 import { planMedicationSave, type MedicationInput } from '../domain/medication/planSave';
 import type { EditStart } from '../domain/schedule/boundary';
 import type { CoreServices } from '../services/services';
+import { writeChangeFromToday } from './medicationActions';
 import { deletePhotoFiles } from './photoFiles';
 import { writeSupplyCount } from './supplyActions';
 
@@ -18,6 +20,8 @@ export interface SaveOptions {
   supplyCount?: number | null;
   /** All photos, whose files must already exist. Omit it to leave the photos unchanged. */
   photos?: readonly Pick<Photo, 'filePath' | 'kind'>[];
+  /** Also marks the medication as past, in the same transaction. */
+  shouldMarkPast?: boolean;
 }
 
 /** `needsEditStart`: nothing was saved, because the edit would add a dose to a day that has a logged one. */
@@ -27,7 +31,7 @@ export type SaveOutcome = 'saved' | 'needsEditStart';
 export async function saveMedication(
   services: CoreServices,
   unvalidatedInput: MedicationInput,
-  { editStart, supplyCount, photos }: SaveOptions = {},
+  { editStart, supplyCount, photos, shouldMarkPast = false }: SaveOptions = {},
 ): Promise<SaveOutcome> {
   const input = medicationInputSchema.parse(unvalidatedInput);
   if (photos && photos.length > MAX_PHOTO_COUNT) {
@@ -45,6 +49,7 @@ export async function saveMedication(
 
     await medicationTable.upsert(sql, medication);
     await replaceVersions(sql, medicationId, versions);
+    if (shouldMarkPast) await writeChangeFromToday(sql, medicationId, now, applyMarkPast);
     if (supplyCount !== undefined) await writeSupplyCount(sql, services, medicationId, supplyCount);
     if (photos !== undefined) {
       const previousPhotos = await listPhotos(sql, { medicationId });

@@ -39,6 +39,14 @@ const OPERATIONS = {
         photos: [photos[1], await addPhotoFile(services, 'new')],
       });
     },
+  'editing a medication and marking it as past':
+    (services, { medication, photos }) =>
+    async () => {
+      const { id, personId, schedule } = medication;
+      const details = { ...medication, notes: 'Stopped by Dr. Lee' };
+      const input = { id, personId, details, schedule, shouldFillEarlierDays: false };
+      await saveMedication(services, input, { photos: [photos[1]], shouldMarkPast: true });
+    },
   async 'logging doses'(services, { personId }) {
     await addMedication(services, personId, { name: 'Metformin' });
     await addMedication(services, personId, { name: 'Warfarin' });

@@ -1,6 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { markMedicationPast } from '../../actions/medicationActions';
 import { saveMedication } from '../../actions/saveMedication';
 import { useDialog } from '../../components/DialogProvider';
 import { useToast } from '../../components/ToastProvider';
@@ -14,7 +13,7 @@ interface SaveRequest extends Submission {
   shouldMarkPast?: boolean;
 }
 
-const RETRY_MESSAGE = 'Everything you entered is still here. Please try again.';
+const RETRY_MESSAGE = 'Everything you entered is still here. Try again.';
 
 const EDIT_START_QUESTION = {
   title: 'When does this change start?',
@@ -39,7 +38,7 @@ export function useSaveMedication(
   const promptForReminders = useReminderPermissionPrompt();
 
   async function saveWithStart({ input, supplyCount, photos, shouldMarkPast }: SaveRequest): Promise<boolean> {
-    const options = { supplyCount, photos };
+    const options = { supplyCount, photos, shouldMarkPast };
     if ((await saveMedication(services, input, options)) === 'saved') return true;
     const editStart = shouldMarkPast ? 'tomorrow' : await dialog.choose(EDIT_START_QUESTION);
     if (editStart === null) return false;
@@ -52,8 +51,7 @@ export function useSaveMedication(
     scope: { id: 'saveMedication' },
     async mutationFn(request: SaveRequest) {
       if (!draft.isOpen() || !(await saveWithStart(request))) return;
-      const { id, details, schedule } = request.input;
-      if (request.shouldMarkPast) await markMedicationPast(services, id);
+      const { details, schedule } = request.input;
       allowLeaving();
       await draft.close();
       services.device.playHaptic('success');
