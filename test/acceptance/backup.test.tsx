@@ -90,7 +90,7 @@ describe('Restore', () => {
     await addSmallHousehold(services);
     const app = await openSettings();
     services.responses.pickedFile = bytes;
-    await press('Restore');
+    await press(/^Restore,/);
     await press('Choose a backup');
     return app;
   }

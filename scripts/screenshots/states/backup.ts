@@ -18,7 +18,7 @@ async function chooseFile(page: Page, buffer: Buffer): Promise<void> {
 }
 
 async function reviewBackup(page: Page): Promise<void> {
-  await click(page, 'button', /^Restore( from a backup)?$/);
+  await click(page, 'button', /^Restore(,| from a backup)/);
   await chooseFile(page, readFileSync(BACKUP_PATH));
   await showText(page, 'Backup from Jan 7, 2027');
 }
@@ -56,7 +56,7 @@ function defineState(
 
 function defineRefusal(name: string, text: string, editBytes: (bytes: Buffer) => Buffer): ScreenState {
   return defineState(name, text, async (page) => {
-    await click(page, 'button', 'Restore');
+    await click(page, 'button', /^Restore,/);
     await chooseFile(page, editBytes(readFileSync(BACKUP_PATH)));
   });
 }
@@ -89,7 +89,7 @@ export const BACKUP_STATES: ScreenState[] = [
     await enableFailure(page, 'fileWrite');
     await click(page, 'button', 'Make a backup');
   }),
-  defineState('restore-start', 'Bring everything back', (page) => click(page, 'button', 'Restore')),
+  defineState('restore-start', 'Bring everything back', (page) => click(page, 'button', /^Restore,/)),
   defineState('restore-review', 'Backup from Jan 7, 2027', reviewBackup),
   defineState('restore-review-first-launch', /nothing will be lost/, reviewBackup, {}),
   defineState('restore-confirmation', 'Replace your current data?', async (page) => {

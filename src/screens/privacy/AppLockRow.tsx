@@ -29,7 +29,7 @@ export function AppLockRow(): ReactElement {
         toast.show({ message: `That wasn’t recognized. App lock is still ${shouldLock ? 'off' : 'on'}.` });
       }
     },
-    onError: () => toast.show({ message: 'App lock wasn’t changed. Please try again.' }),
+    onError: () => toast.show({ message: 'App lock wasn’t changed. Try again.' }),
   });
 
   return (

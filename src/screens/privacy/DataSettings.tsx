@@ -7,6 +7,8 @@ import { useLastBackupText } from '../Backup/useLastBackupText';
 import { AppLockRow } from './AppLockRow';
 import { EraseRow } from './EraseRow';
 
+const RESTORE_TEXT = 'Replace everything with a backup';
+
 export function DataSettings(): ReactElement {
   const navigation = useNavigation();
   const lastBackupText = useLastBackupText();
@@ -22,8 +24,8 @@ export function DataSettings(): ReactElement {
         />
         <ListRow
           title="Restore"
-          subtitle="Replace everything with a backup"
-          accessibilityLabel="Restore"
+          subtitle={RESTORE_TEXT}
+          accessibilityLabel={`Restore, ${RESTORE_TEXT}`}
           onPress={() => navigation.navigate('Restore')}
         />
         <AppLockRow />

@@ -18,6 +18,7 @@ function startLock({ isInitiallyLocked = false, platform = 'android' } = {}) {
   return {
     appLock,
     prompts,
+    clock: services.clock,
     setForeground: services.setForeground,
     async answerPrompt(result) {
       prompts.at(-1).resolve(result);
@@ -53,6 +54,17 @@ it('can prompt again after the authenticator rejects', async () => {
   await answerPrompt('success');
 
   expect(appLock.getStatus()).toBe('unlocked');
+});
+
+it('is locked after a long absence when the prompt succeeded as the user left', async () => {
+  const { appLock, answerPrompt, setForeground, clock } = startLock({ isInitiallyLocked: true });
+  setForeground(false);
+  await answerPrompt('success');
+
+  clock.advanceBy(60 * 60_000);
+  setForeground(true);
+
+  expect(appLock.getStatus()).toBe('locked');
 });
 
 it('locks on entering the background, without a prompt', () => {

@@ -84,11 +84,17 @@ export function createAppLock(services: Services, options: AppLockOptions): AppL
   function handleForeground(): void {
     const { cause, leftAt } = departure ?? { cause: 'user', leftAt: 0 };
     const absenceMs = clock.getNow() - leftAt;
+    const isBrief = absenceMs >= 0 && absenceMs <= SYSTEM_SCREEN_TIMEOUT_MS;
     departure = null;
     // Prompting after the return from the passcode screen would reopen it each time the user cancels.
-    if (cause === 'unlockPrompt') return;
-    if (cause === 'systemScreen' && absenceMs >= 0 && absenceMs <= SYSTEM_SCREEN_TIMEOUT_MS) setStatus('unlocked');
-    else void authenticate();
+    if (isBrief && cause === 'unlockPrompt') return;
+    if (isBrief && cause === 'systemScreen') {
+      setStatus('unlocked');
+      return;
+    }
+    // A prompt that succeeded as the user left has unlocked the app in the background.
+    if (cause === 'unlockPrompt') setStatus('locked');
+    void authenticate();
   }
 
   return {
