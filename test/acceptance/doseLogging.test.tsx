@@ -32,7 +32,7 @@ describe('Today', () => {
 
     await press(/^Taken: Lisinopril/);
 
-    expect(await findCard(/Late at 9:30\sAM/)).toBeOnTheScreen();
+    expect(await findCard(/Late, Mom.*taken at 9:30\sAM/)).toBeOnTheScreen();
     expect(await getRecords()).toMatchObject([{ status: 'late', takenAt: parseLocalTime('2027-02-01T09:30') }]);
   });
 
@@ -41,7 +41,7 @@ describe('Today', () => {
       { name: 'Warfarin', strength: '5 mg', slots: [{ time: '18:00', quantity: 0.5 }] },
     ]);
 
-    expect(await findCard('Mom, Warfarin 5 mg, ½ tablet, 6:00 PM, Due')).toBeOnTheScreen();
+    expect(await findCard('Warfarin 5 mg, Due, Mom, ½ tablet, 6:00 PM')).toBeOnTheScreen();
   });
 
   it('returns a dose to pending on Undo (case 13)', async () => {
@@ -77,7 +77,7 @@ describe('Today', () => {
   it('presents only the latest dose as due and logs only that time together (case 10)', async () => {
     const times = ['11:00', '15:00', '19:00'];
     const { getRecords } = await openApp('2027-02-01T19:34', [{ times }, { name: 'Metformin', times }]);
-    expect(await screen.findAllByRole('button', { name: /^Mom, Lisinopril.*Overdue/ })).toHaveLength(2);
+    expect(await screen.findAllByRole('button', { name: /^Lisinopril.*Overdue/ })).toHaveLength(2);
 
     await press(/^Mark both taken/);
 
@@ -87,10 +87,10 @@ describe('Today', () => {
   it('shows a 01:00 dose on the previous evening, until 04:00 (case 5)', async () => {
     const slots = [{ time: '01:00', weekdayMask: 0b100 }];
     const { app } = await openApp('2027-02-01T20:00', [{ slots, schedule: { pattern: { kind: 'weekdays' } } }]);
-    expect(await findCard(/Tue\s1:00\sAM, Upcoming/)).toBeOnTheScreen();
+    expect(await findCard(/Upcoming, Mom.*Tue\s1:00\sAM/)).toBeOnTheScreen();
 
     await app.setNow('2027-02-02T00:50');
-    expect(await findCard(/Tue\s1:00\sAM, Upcoming/)).toBeOnTheScreen();
+    expect(await findCard(/Upcoming, Mom.*Tue\s1:00\sAM/)).toBeOnTheScreen();
 
     await app.setNow('2027-02-02T04:00');
     expect(await screen.findByText('Nothing scheduled today')).toBeOnTheScreen();
@@ -122,12 +122,12 @@ describe('Today', () => {
     await openApp('2027-02-11T07:00', [{ strength: '5 mg' }], (services, [id]) =>
       editMedication(services, id, { strength: '2 mg', slots: [{ quantity: 2 }] }),
     );
-    await findCard(/2\smg, 2\stablets/);
+    await findCard(/2\smg.*2\stablets/);
 
     await press('Choose a day');
     await choosePickerValue('2027-02-02');
 
-    expect(await findCard('Mom, Lisinopril 5 mg, 1 tablet, 8:00 AM, Not logged')).toBeOnTheScreen();
+    expect(await findCard('Lisinopril 5 mg, Not logged, Mom, 1 tablet, 8:00 AM')).toBeOnTheScreen();
   });
 
   it('previews the next days without log buttons', async () => {
@@ -135,7 +135,7 @@ describe('Today', () => {
 
     await press(/^Next 7 days/);
 
-    expect(await findCard(/^Mom, Lisinopril.*Upcoming/)).toBeOnTheScreen();
+    expect(await findCard('Lisinopril 10 mg, Mom, 1 tablet, 8:00 AM')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /^Taken/ })).toBeNull();
   });
 
@@ -156,8 +156,8 @@ describe('Today', () => {
 
     await press('Leo', 'radio');
 
-    expect(await findCard(/^Leo, Amoxicillin/)).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: /^Mom, / })).toBeNull();
+    expect(await findCard(/^Amoxicillin.*Leo/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^Lisinopril/ })).toBeNull();
   });
 
   it('says so when a log cannot be written', async () => {
@@ -177,7 +177,7 @@ describe('Today', () => {
       await markMedicationPast(services, id);
     });
 
-    expect(await findCard(/Removed, Note: Ask first/)).toBeOnTheScreen();
+    expect(await findCard(/Removed.*Ask first/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /^Taken/ })).toBeNull();
   });
 });
@@ -186,7 +186,7 @@ describe('Dose Detail', () => {
   it('acceptance check 4: the note on a missed dose appears in the medication’s history', async () => {
     await openApp('2027-02-01T09:00');
     await press(/^Missed: Lisinopril/);
-    await press(/^Mom, Lisinopril.*Missed/);
+    await press(/^Lisinopril.*Missed/);
     await enterText('Note', 'Slept through alarm.');
     await press('Save');
 
@@ -199,7 +199,7 @@ describe('Dose Detail', () => {
 
   it('turns late into taken before Save when the time is corrected (case 14)', async () => {
     const { getRecords } = await openApp('2027-02-01T11:00', [{}], logFirstDose);
-    await press(/^Mom, Lisinopril.*Late/);
+    await press(/^Lisinopril.*Late/);
 
     await press(/^Time taken/);
     await choosePickerValue('08:05');
@@ -211,7 +211,7 @@ describe('Dose Detail', () => {
 
   it('does not save a time in the future', async () => {
     const { getRecords } = await openApp('2027-02-01T08:10', [{}], logFirstDose);
-    await press(/^Mom, Lisinopril/);
+    await press(/^Lisinopril.*, Mom/);
 
     await press(/^Time taken/);
     await choosePickerValue('09:00');
@@ -223,7 +223,7 @@ describe('Dose Detail', () => {
 
   it('records a skipped dose', async () => {
     const { getRecords } = await openApp('2027-02-01T08:00');
-    await press(/^Mom, Lisinopril/);
+    await press(/^Lisinopril.*, Mom/);
 
     await press('Skipped', 'radio');
     await press('Save');
@@ -233,7 +233,7 @@ describe('Dose Detail', () => {
 
   it('keeps the typed note when the write fails', async () => {
     const { services } = await openApp('2027-02-01T08:00');
-    await press(/^Mom, Lisinopril/);
+    await press(/^Lisinopril.*, Mom/);
     await enterText('Note', 'With food');
     services.failures.setSqlWritesFailing(true);
 
@@ -245,7 +245,7 @@ describe('Dose Detail', () => {
 
   it('asks before discarding a note', async () => {
     await openApp('2027-02-01T08:00');
-    await press(/^Mom, Lisinopril/);
+    await press(/^Lisinopril.*, Mom/);
     await enterText('Note', 'With food');
 
     await press('Cancel');

@@ -46,10 +46,10 @@ describe('the medication editor', () => {
     await press('Not now');
     await press('Today', 'tab');
 
-    const cards = await screen.findAllByRole('button', { name: /^Mom, Amoxicillin/ });
+    const cards = await screen.findAllByRole('button', { name: /^Amoxicillin.*, Mom/ });
     expect(cards).toHaveLength(2);
-    expect(cards[0]).toHaveAccessibleName(/500\smg, 1\stablet, 8:00\sAM, Upcoming/);
-    expect(cards[1]).toHaveAccessibleName(/500\smg, 1\stablet, 8:00\sPM, Upcoming/);
+    expect(cards[0]).toHaveAccessibleName(/500\smg, Upcoming, Mom, 1\stablet, 8:00\sAM/);
+    expect(cards[1]).toHaveAccessibleName(/500\smg, Upcoming, Mom, 1\stablet, 8:00\sPM/);
     expect(screen.getByRole('heading', { name: 'Morning' })).toBeOnTheScreen();
     expect(screen.getByRole('heading', { name: 'Evening' })).toBeOnTheScreen();
   });

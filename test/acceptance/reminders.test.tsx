@@ -25,7 +25,7 @@ async function startApp(options) {
 
 const respond = (action) => app.runEvent(() => respondToOldest(services, action));
 const listStatuses = async (from = '2027-01-14', to = from) => (await getDoses(services, from, to)).map(getDoseStatus);
-const findCard = (state) => screen.findByRole('button', { name: new RegExp(`^Mom, Lisinopril.*, ${state}`) });
+const findCard = (state) => screen.findByRole('button', { name: new RegExp(`^Lisinopril.*, ${state}`) });
 const listTitles = () => services.notificationSystem.listDelivered().map(({ title }) => title);
 
 async function collectWhileOpen(until) {
@@ -200,7 +200,7 @@ it('case 7: keeps one card and one snoozed notification across a restart', async
 
   app = await app.restart();
 
-  expect(await screen.findAllByRole('button', { name: /^Mom, Lisinopril/ })).toHaveLength(1);
+  expect(await screen.findAllByRole('button', { name: /^Lisinopril.*, Mom/ })).toHaveLength(1);
   expect(listDoseTimes(await collectWhileOpen('2027-01-15T16:00'))).toEqual(['2027-01-14T16:10', '2027-01-15T16:00']);
 });
 

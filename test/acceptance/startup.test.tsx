@@ -41,6 +41,6 @@ it('offers a way back to Today after a screen crashes', async () => {
 
   await press('Retry');
 
-  expect(await screen.findByRole('button', { name: /^Mom, Lisinopril/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /^Lisinopril.*, Mom/ })).toBeOnTheScreen();
   consoleError.mockRestore();
 });

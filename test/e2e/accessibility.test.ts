@@ -47,7 +47,7 @@ test('case 21: an 80-character name wraps at 320 points and 200% text, and every
       ratio: 0.99,
     });
   }
-  await expect(page.getByRole('button', { name: /^Great-grandmother/ }).first()).toContainText(
+  await expect(page.getByRole('button', { name: /^Hydrochlorothiazide/ }).first()).toContainText(
     /combination.*1½\stablets.*8:00\sAM/,
   );
   expect(await page.evaluate(listLayoutFaults, MIN_TOUCH_TARGET)).toEqual([]);

@@ -39,7 +39,7 @@ test('a new user adds medications, is reminded, logs the dose and finds it after
     await page.evaluate(() => window.preview.clock.setNow('2027-01-14T18:00'));
     const banners = page.getByRole('region', { name: 'Notification banners' });
     await banners.getByRole('button', { name: /Warfarin 5\smg · ½\stablet/ }).click();
-    await expect(getControl(page, /^Mom, Warfarin.*Due/)).toBeInViewport();
+    await expect(getControl(page, /^Warfarin.*Due/)).toBeInViewport();
     await getControl(page, /^Taken: Warfarin/).click();
     await expect(page.getByText('Warfarin marked taken')).toBeVisible();
   });

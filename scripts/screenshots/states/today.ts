@@ -72,12 +72,12 @@ export const TODAY_STATES: ScreenState[] = [
     },
     'Tomorrow',
   ),
-  defineFlow('dose-detail-pending', (page) => clickInList(page, /^Mom, Lisinopril/), 'Pending'),
+  defineFlow('dose-detail-pending', (page) => clickInList(page, /^Lisinopril.*, Mom/), 'Pending'),
   defineFlow(
     'dose-detail-late',
     async (page) => {
       await page.evaluate(() => window.preview?.clock.setNow('2027-01-14T09:30'));
-      await clickInList(page, /^Mom, Lisinopril/);
+      await clickInList(page, /^Lisinopril.*, Mom/);
       await click(page, 'radio', 'Late');
       await page.getByLabel('Note', { exact: true }).fill('Took it after the blood test');
     },
@@ -87,7 +87,7 @@ export const TODAY_STATES: ScreenState[] = [
     'dose-detail-future',
     async (page) => {
       await clickInList(page, /^Next 7 days/);
-      await clickInList(page, /^Mom, Lisinopril/);
+      await clickInList(page, /^Lisinopril.*, Mom/);
     },
     'This dose can be logged on its day.',
   ),

@@ -1,13 +1,6 @@
-import ScanText from 'lucide-react-native/icons/scan-text';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
-import { DoseStatusBadge } from '../../components/DoseStatusBadge';
-import { MedicationIcon } from '../../components/MedicationIcon';
-import { MedicationTitle } from '../../components/MedicationTitle';
-import { PersonLine } from '../../components/PersonLine';
-import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useDateFormatter } from '../../components/useDateFormatter';
 import { isLogged, isOutstanding, type Dose } from '../../domain/dose/dose';
@@ -17,10 +10,10 @@ import { needsVerification } from '../../domain/medication/medication';
 import { formatMedicationTitle, formatQuantity } from '../../domain/medication/quantity';
 import { createStyles } from '../../theme/createStyles';
 import { RADIUS, SPACING } from '../../theme/layout';
-import { useTheme } from '../../theme/theme';
 import { formatDoseTime } from '../doses/doseText';
 import type { DoseItem } from './dayItems';
 import { DoseActions } from './DoseActions';
+import { DoseSummary, VERIFY_LABEL } from './DoseSummary';
 import type { LogHandler } from './useDoseLogging';
 
 interface DoseCardProps extends Pick<DoseItem, 'dose' | 'state' | 'unloggedState' | 'person' | 'medication'> {
@@ -32,12 +25,9 @@ interface DoseCardProps extends Pick<DoseItem, 'dose' | 'state' | 'unloggedState
   onOpen: (dose: Dose) => void;
 }
 
-const VERIFY_LABEL = 'From scan — verify';
-
 export const DoseCard = memo(function DoseCard(props: DoseCardProps): ReactElement {
   const { dose, state, unloggedState, person, medication, canLog, isHeld, isFocused, onLog, onOpen } = props;
   const styles = useStyles();
-  const { isLargeText } = useTheme();
   const formatter = useDateFormatter();
 
   const quantity = formatQuantity(dose.quantity, dose.unit);
@@ -46,35 +36,32 @@ export const DoseCard = memo(function DoseCard(props: DoseCardProps): ReactEleme
   const note = dose.record?.note ?? '';
   const takenTime = dose.record && getTakenDateTime(dose.record)?.time;
   const isUnverified = needsVerification(medication);
-  const sentence = [
-    `${person.name}, ${formatMedicationTitle(dose)}, ${quantity}, ${time}`,
-    takenTime ? `${DOSE_STATE_LABELS[state]} at ${formatter.formatTime(takenTime)}` : DOSE_STATE_LABELS[state],
-    position,
-    isUnverified && VERIFY_LABEL,
-    note && `Note: ${note}`,
-  ];
   const hasBadge = canLog || state !== 'upcoming';
+  // The order is that of the visible text, so that voice control finds the card by what it shows.
+  const sentence = [
+    formatMedicationTitle(dose),
+    hasBadge && DOSE_STATE_LABELS[state],
+    `${person.name}, ${quantity}, ${time}`,
+    position,
+    note && `“${note}”`,
+    isUnverified && VERIFY_LABEL,
+    takenTime && `taken at ${formatter.formatTime(takenTime)}`,
+  ];
 
   return (
     <Card style={styles.card}>
       <Touchable aria-label={sentence.filter(Boolean).join(', ')} onPress={() => onOpen(dose)} style={styles.summary}>
-        {!isLargeText && <MedicationIcon {...medication.appearance} size={44} />}
-        <View style={styles.texts}>
-          <View style={styles.titleRow}>
-            <View style={styles.title}>
-              <MedicationTitle name={dose.name} strength={dose.strength} />
-            </View>
-            {hasBadge && <DoseStatusBadge state={state} />}
-          </View>
-          <PersonLine person={person} details={[quantity, time]} />
-          {position && <Text variant="secondary">{position}</Text>}
-          {note !== '' && (
-            <Text variant="secondary" numberOfLines={2}>
-              “{note}”
-            </Text>
-          )}
-          {isUnverified && <Badge label={VERIFY_LABEL} tone="late" icon={ScanText} style={styles.verifyBadge} />}
-        </View>
+        <DoseSummary
+          person={person}
+          medication={medication}
+          name={dose.name}
+          strength={dose.strength}
+          quantity={quantity}
+          time={time}
+          position={position}
+          note={note}
+          state={hasBadge ? state : null}
+        />
       </Touchable>
       {canLog && (isOutstanding(dose) || isHeld) && (
         <DoseActions
@@ -89,7 +76,7 @@ export const DoseCard = memo(function DoseCard(props: DoseCardProps): ReactEleme
   );
 });
 
-const useStyles = createStyles(({ colors, isLargeText }) => ({
+const useStyles = createStyles(({ colors }) => ({
   card: { padding: 0, gap: 0, marginBottom: SPACING.sm },
   summary: {
     flexDirection: 'row',
@@ -98,12 +85,6 @@ const useStyles = createStyles(({ colors, isLargeText }) => ({
     paddingHorizontal: 14,
     paddingVertical: SPACING.md,
   },
-  texts: { flex: 1 },
-  titleRow: isLargeText
-    ? { flexDirection: 'column-reverse', gap: SPACING.xs }
-    : { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
-  title: isLargeText ? {} : { flex: 1, paddingTop: 2 },
-  verifyBadge: { marginTop: SPACING.xs },
   focusOutline: {
     position: 'absolute',
     inset: 0,
