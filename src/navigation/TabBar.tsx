@@ -4,7 +4,7 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import FileText from 'lucide-react-native/icons/file-text';
 import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
@@ -20,39 +20,37 @@ const TAB_ICONS: Record<keyof TabParams, LucideIcon> = {
   Settings,
 };
 
+interface TabButtonProps extends Pick<BottomTabBarProps, 'navigation'> {
+  routeKey: string;
+  name: string;
+  isSelected: boolean;
+}
+
+const TabButton = memo(function TabButton({ navigation, routeKey, name, isSelected }: TabButtonProps): ReactElement {
+  const styles = useStyles();
+  const color = isSelected ? 'primary' : 'textSecondary';
+  function selectTab(): void {
+    const event = navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+    if (!isSelected && !event.defaultPrevented) navigation.navigate(name);
+  }
+  return (
+    <Touchable role="tab" aria-label={name} aria-selected={isSelected} onPress={selectTab} style={styles.tab}>
+      <Icon icon={TAB_ICONS[name as keyof TabParams]} size={24} color={color} strokeWidth={isSelected ? 2.3 : 1.9} />
+      <Text variant="label" color={color} weight={isSelected ? 'bold' : 'semibold'} maxScale={1.3}>
+        {name}
+      </Text>
+    </Touchable>
+  );
+});
+
 /** Unlike the default bar, which has a fixed height and 10-point labels, this one grows with the text size. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {state.routes.map(({ key, name }, index) => {
-        const isSelected = index === state.index;
-        const color = isSelected ? 'primary' : 'textSecondary';
-        function selectTab(): void {
-          const event = navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
-          if (!isSelected && !event.defaultPrevented) navigation.navigate(name);
-        }
-        return (
-          <Touchable
-            key={key}
-            role="tab"
-            aria-label={name}
-            aria-selected={isSelected}
-            onPress={selectTab}
-            style={styles.tab}
-          >
-            <Icon
-              icon={TAB_ICONS[name as keyof TabParams]}
-              size={24}
-              color={color}
-              strokeWidth={isSelected ? 2.3 : 1.9}
-            />
-            <Text variant="label" color={color} weight={isSelected ? 'bold' : 'semibold'} maxScale={1.3}>
-              {name}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {state.routes.map(({ key, name }, index) => (
+        <TabButton key={key} navigation={navigation} routeKey={key} name={name} isSelected={index === state.index} />
+      ))}
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement, ReactNode } from 'react';
+import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { IconButton } from '../../components/IconButton';
@@ -15,6 +15,10 @@ export function PeopleScreen({ navigation }: NativeStackScreenProps<PeopleStackP
   const rootNavigation = useNavigation();
   const { data: overviews, isError, error, refetch } = usePersonOverviews(useIsFocused());
   const addPerson = (): void => rootNavigation.navigate('PersonEdit');
+  const openProfile = useCallback(
+    (personId: string) => navigation.navigate('PersonProfile', { personId }),
+    [navigation],
+  );
 
   function renderContent(): ReactNode {
     if (isError) return <ErrorState error={error} onRetry={() => void refetch()} />;
@@ -30,11 +34,7 @@ export function PeopleScreen({ navigation }: NativeStackScreenProps<PeopleStackP
       );
     }
     return overviews.map((overview) => (
-      <PersonCard
-        key={overview.person.id}
-        overview={overview}
-        onPress={() => navigation.navigate('PersonProfile', { personId: overview.person.id })}
-      />
+      <PersonCard key={overview.person.id} overview={overview} onOpen={openProfile} />
     ));
   }
 

@@ -1,5 +1,5 @@
 import Bell from 'lucide-react-native/icons/bell';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { MedicationIcon } from '../../components/MedicationIcon';
@@ -51,7 +51,12 @@ function DayProgressRing({ doses }: Pick<PersonOverview, 'doses'>): ReactElement
   );
 }
 
-export function PersonCard({ overview, onPress }: { overview: PersonOverview; onPress: () => void }): ReactElement {
+interface PersonCardProps {
+  overview: PersonOverview;
+  onOpen: (personId: string) => void;
+}
+
+export const PersonCard = memo(function PersonCard({ overview, onOpen }: PersonCardProps): ReactElement {
   const styles = useStyles();
   const { isLargeText } = useTheme();
   const formatter = useDateFormatter();
@@ -68,7 +73,7 @@ export function PersonCard({ overview, onPress }: { overview: PersonOverview; on
     </View>
   );
   return (
-    <Touchable onPress={onPress}>
+    <Touchable onPress={() => onOpen(person.id)}>
       <Card>
         <View style={styles.header}>
           <PersonAvatar person={person} />
@@ -93,7 +98,7 @@ export function PersonCard({ overview, onPress }: { overview: PersonOverview; on
       </Card>
     </Touchable>
   );
-}
+});
 
 const useStyles = createStyles(({ colors, isLargeText }) => ({
   header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.md },

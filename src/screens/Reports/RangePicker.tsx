@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ListGroup } from '../../components/Card';
 import { DateField } from '../../components/DateField';
 import { SegmentedControl } from '../../components/SegmentedControl';
@@ -25,7 +25,7 @@ interface RangePickerProps {
   onChange: (choice: RangeChoice) => void;
 }
 
-export function RangePicker({ value, today, onChange }: RangePickerProps): ReactElement {
+export const RangePicker = memo(function RangePicker({ value, today, onChange }: RangePickerProps): ReactElement {
   const range = resolveRange(value, today);
   const error = getRangeError(range) ?? undefined;
   return (
@@ -58,4 +58,4 @@ export function RangePicker({ value, today, onChange }: RangePickerProps): React
       )}
     </>
   );
-}
+});

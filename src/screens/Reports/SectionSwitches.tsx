@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ListGroup } from '../../components/Card';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SwitchRow } from '../../components/SwitchRow';
@@ -15,7 +15,7 @@ interface SectionSwitchesProps {
   onChange: (sections: ReportSections) => void;
 }
 
-export function SectionSwitches({ value, onChange }: SectionSwitchesProps): ReactElement {
+export const SectionSwitches = memo(function SectionSwitches({ value, onChange }: SectionSwitchesProps): ReactElement {
   return (
     <>
       <SectionHeader title="Include" />
@@ -31,4 +31,4 @@ export function SectionSwitches({ value, onChange }: SectionSwitchesProps): Reac
       </ListGroup>
     </>
   );
-}
+});

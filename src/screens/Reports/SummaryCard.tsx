@@ -4,21 +4,15 @@ import { Card } from '../../components/Card';
 import { ProgressRing } from '../../components/ProgressRing';
 import { Text } from '../../components/Text';
 import { useDateFormatter } from '../../components/useDateFormatter';
-import {
-  ADHERENCE_DEFINITION,
-  countOutcomes,
-  describeAdherence,
-  getAdherence,
-  type OutcomeCounts,
-} from '../../domain/report/adherence';
+import { countOutcomes, describeAdherence, getAdherence, type OutcomeCounts } from '../../domain/report/adherence';
 import type { Report } from '../../domain/report/report';
 import { formatRange } from '../../domain/report/reportRequest';
-import { createTimeline } from '../../domain/report/timeline';
 import { formatCount } from '../../domain/text/phrases';
 import { countDaysBetween } from '../../domain/time/calendarDate';
 import { toCalendarDate } from '../../domain/time/instant';
 import { createStyles } from '../../theme/createStyles';
 import { SPACING } from '../../theme/layout';
+import { AdherenceDefinition } from '../adherence/AdherenceDefinition';
 import { OutcomeBadges } from '../adherence/OutcomeBadges';
 import { DayChart } from './DayChart';
 
@@ -43,24 +37,20 @@ export const SummaryCard = memo(function SummaryCard({ report }: { report: Repor
     <Card>
       <View style={styles.overview}>
         {adherence && (
-          <ProgressRing progress={adherence.percent / 100} size={84} strokeWidth={8}>
-            <Text variant="heading" weight="extrabold" maxScale={1.1}>{`${adherence.percent}%`}</Text>
+          <ProgressRing progress={adherence.percent / 100} size={76} strokeWidth={7}>
+            <Text variant="section" weight="extrabold" maxScale={1.1}>{`${adherence.percent}%`}</Text>
           </ProgressRing>
         )}
         <View style={styles.figures}>
-          <Text role="heading" variant="item">
+          <Text role="heading" variant="section">
             {getHeadline(counts)}
           </Text>
           <Text variant="secondary">{formatRange(range, formatter, isRecent ? 'monthDay' : 'withYear')}</Text>
-          {adherence && (
-            <Text variant="label" weight="regular">
-              {ADHERENCE_DEFINITION}
-            </Text>
-          )}
         </View>
       </View>
       {doses.length > 0 && <OutcomeBadges counts={counts} />}
-      {doses.length > 0 && <DayChart timeline={createTimeline(doses, range)} />}
+      {doses.length > 0 && <DayChart doses={doses} range={range} />}
+      {adherence && <AdherenceDefinition />}
     </Card>
   );
 });

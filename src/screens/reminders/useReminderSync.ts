@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { reloadForTimeZone } from '../../actions/reminders/reloadForTimeZone';
 import { registerRemindersAgain, syncReminders } from '../../actions/reminders/syncReminders';
 import { MINUTE_MS } from '../../domain/time/instant';
+import { runAfterPaint } from '../../queries/runAfterPaint';
 import type { CoreServices } from '../../services/services';
 import { useServices } from '../../services/ServicesContext';
 
@@ -12,13 +13,7 @@ function startSyncing(services: CoreServices): () => void {
   const { clock, database, device } = services;
   let reading = { now: clock.getNow(), timeZone: clock.getTimeZone() };
   let isReloading = false;
-  let frame: number | undefined;
-  let timer: ReturnType<typeof setTimeout> | undefined;
-
-  function cancelDeferredSync(): void {
-    if (frame !== undefined) cancelAnimationFrame(frame);
-    clearTimeout(timer);
-  }
+  let cancelDeferredSync = (): void => undefined;
 
   function syncNow(sync: (services: CoreServices) => Promise<unknown> = syncReminders): void {
     cancelDeferredSync();
@@ -33,9 +28,7 @@ function startSyncing(services: CoreServices): () => void {
   /** Planning occupies the JavaScript thread, so the screen shows a commit first. */
   function syncAfterPaint(): void {
     cancelDeferredSync();
-    frame = requestAnimationFrame(() => {
-      timer = setTimeout(() => syncNow(), 0);
-    });
+    cancelDeferredSync = runAfterPaint(() => syncNow());
   }
 
   // An ordinary tick does not sync: at a dose's minute, that could cancel its request just before it fires.
@@ -48,7 +41,7 @@ function startSyncing(services: CoreServices): () => void {
 
   syncAfterPaint();
   const cleanups = [
-    cancelDeferredSync,
+    () => cancelDeferredSync(),
     database.subscribe(syncAfterPaint),
     clock.subscribe(handleClockChange),
     // On return, permissions may have changed. On leaving, timers stop, and a deferred sync would wait with them.
