@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCREEN_MARGIN, SPACING } from '../theme/layout';
@@ -39,15 +39,22 @@ interface ScreenBodyProps {
   children: ReactNode;
 }
 
-function ScreenBody({ isScrollable = true, footer, floatingAction, children }: ScreenBodyProps): ReactElement {
+function ScreenBody({
+  isScrollable = true,
+  footer,
+  floatingAction,
+  onOffsetChange,
+  children,
+}: ScreenBodyProps & { onOffsetChange?: (offset: number) => void }): ReactElement {
   const bottomInset = useBottomInset();
-  const scrollEdgeProps = useScrollEdges(Boolean(footer));
+  const scrollEdgeProps = useScrollEdges(Boolean(footer), onOffsetChange);
   const paddingBottom = (footer ? 0 : bottomInset) + (floatingAction ? FLOATING_ACTION_CLEARANCE : SPACING.xl);
   return (
     <>
       {isScrollable ? (
         <ScrollView
           {...scrollEdgeProps}
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[SCREEN_CONTENT_STYLE, { paddingBottom }]}
         >
@@ -81,17 +88,37 @@ export function TabScreen({
   );
 }
 
+/** The scroll offset at which a heading at the top of the content has left the view. */
+const HEADING_OFFSET = 64;
+/** A longer title would wrap and move the content, and names are never cut. */
+const MAX_SCROLLED_TITLE_LENGTH = 20;
+
+interface StackScreenProps extends ScreenHeaderProps, ScreenBodyProps {
+  /** Repeats the content's own heading in the bar once that has scrolled away, if it fits on one line. */
+  scrolledTitle?: string;
+}
+
 export function StackScreen({
   title,
+  scrolledTitle,
   onBack,
   onCancel,
   action,
   ...bodyProps
-}: ScreenHeaderProps & ScreenBodyProps): ReactElement {
+}: StackScreenProps): ReactElement {
+  const { isLargeText } = useTheme();
+  const [isScrolled, setIsScrolled] = useState(false);
+  const canRepeatHeading =
+    scrolledTitle !== undefined && scrolledTitle.length <= MAX_SCROLLED_TITLE_LENGTH && !isLargeText;
   return (
     <Screen>
-      <ScreenHeader title={title} onBack={onBack} onCancel={onCancel} action={action} />
-      <ScreenBody {...bodyProps} />
+      <ScreenHeader
+        title={isScrolled && canRepeatHeading ? scrolledTitle : title}
+        onBack={onBack}
+        onCancel={onCancel}
+        action={action}
+      />
+      <ScreenBody {...bodyProps} onOffsetChange={(offset) => setIsScrolled(offset > HEADING_OFFSET)} />
     </Screen>
   );
 }

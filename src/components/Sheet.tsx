@@ -51,7 +51,12 @@ function SheetPanel({ title, onClose, footer, children }: SheetPanelProps): Reac
             <ModalHeading title={title} maxScale={1.3} style={styles.title} />
             <IconButton icon={X} iconSize={20} label="Close" variant="surface" onPress={onClose} />
           </View>
-          <ScrollView {...scrollEdgeProps} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            {...scrollEdgeProps}
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             {children}
           </ScrollView>
           {footer ? (

@@ -6,6 +6,7 @@ import { useTheme } from '../theme/theme';
 
 const TRACK_WIDTH = 51;
 const TRACK_HEIGHT = 31;
+const THUMB_SIZE = 25;
 const OFF_THUMB_SCALE = 0.76;
 /** `withTiming` skips the animation when the system asks for reduced motion. */
 const TIMING = { duration: 160 };
@@ -32,5 +33,5 @@ export function SwitchIndicator({ isOn }: { isOn: boolean }): ReactElement {
 
 const styles = StyleSheet.create({
   track: { width: TRACK_WIDTH, height: TRACK_HEIGHT, padding: 1, borderRadius: RADIUS.round, borderWidth: 2 },
-  thumb: { height: '100%', aspectRatio: 1, borderRadius: RADIUS.round },
+  thumb: { width: THUMB_SIZE, height: THUMB_SIZE, borderRadius: RADIUS.round },
 });

@@ -11,7 +11,7 @@ type ScrollEdgeProps = Pick<
 const MAX_IGNORED_OVERFLOW = 4;
 
 /** Returns scroll view props that draw a line where content passes under the header, or under a footer. */
-export function useScrollEdges(hasFooter: boolean): ScrollEdgeProps {
+export function useScrollEdges(hasFooter: boolean, onOffsetChange?: (offset: number) => void): ScrollEdgeProps {
   const { colors } = useTheme();
   const metricsRef = useRef({ offset: 0, viewportHeight: Infinity, contentHeight: 0 });
   const [hasContentAbove, setHasContentAbove] = useState(false);
@@ -19,6 +19,7 @@ export function useScrollEdges(hasFooter: boolean): ScrollEdgeProps {
 
   function updateMetrics(changes: Partial<typeof metricsRef.current>): void {
     const { offset, viewportHeight, contentHeight } = Object.assign(metricsRef.current, changes);
+    onOffsetChange?.(offset);
     setHasContentAbove(offset > MAX_IGNORED_OVERFLOW);
     setHasContentBelow(hasFooter && contentHeight - viewportHeight - offset > MAX_IGNORED_OVERFLOW);
   }

@@ -1,6 +1,5 @@
-import { formatQuantity } from '../medication/quantity';
+import { describeTaperStep } from '../schedule/describeSchedule';
 import { listDatedTaperSteps, type DatedTaperStep } from '../schedule/expandSchedule';
-import { formatCount } from '../text/phrases';
 import type { DateFormatter } from '../time/dateFormatter';
 import type { MedicationOverview } from './overview';
 
@@ -22,15 +21,14 @@ export function listTaperTimeline(
   { medication, status, today }: MedicationOverview,
   formatter: DateFormatter,
 ): TaperTimelineStep[] {
-  const { pattern, anchorDate, slots, unit } = medication.schedule;
+  const { pattern, anchorDate } = medication.schedule;
   if (pattern.kind !== 'taper' || status !== 'active') return [];
   // Continuing after a pause moves every step, so the dates of the days already taken are no longer the real ones.
   const hasMoved = anchorDate > medication.startDate && anchorDate < medication.schedule.startsAt.date;
 
   return listDatedTaperSteps(pattern.steps, anchorDate).map((step): TaperTimelineStep => {
-    const { quantity, dayCount, firstDate, lastDate } = step;
-    const duration = dayCount === null ? 'from then on' : `for ${formatCount(dayCount, 'day')}`;
-    const title = `${formatQuantity(quantity, unit)}${slots.length > 1 ? ' each time' : ''} ${duration}`;
+    const { firstDate, lastDate } = step;
+    const title = describeTaperStep(step, medication.schedule);
     const dates = formatStepDates(step, formatter);
     if (today < firstDate) return { title, dates, phase: 'upcoming' };
     if (lastDate !== null && lastDate < today) return { title, dates: hasMoved ? null : dates, phase: 'finished' };

@@ -69,12 +69,18 @@ function describeSlots(schedule: ScheduleInput, formatter: DateFormatter): strin
     .join('; ');
 }
 
-function describeTaper(steps: readonly TaperStep[], { slots, unit }: ScheduleInput, formatter: DateFormatter): string {
-  const stepDescriptions = steps.map(({ quantity, dayCount }) => {
-    const duration = dayCount === null ? 'from then on' : `for ${formatCount(dayCount, 'day')}`;
-    return `${formatQuantity(quantity, unit)}${slots.length > 1 ? ' each time' : ''} ${duration}`;
-  });
-  return `Every day at ${describeTimes(slots, formatter)}: ${stepDescriptions.join(', then ')}`;
+export function describeTaperStep({ quantity, dayCount }: TaperStep, { slots, unit }: ScheduleInput): string {
+  const duration = dayCount === null ? 'from then on' : `for ${formatCount(dayCount, 'day')}`;
+  return `${formatQuantity(quantity, unit)}${slots.length > 1 ? ' each time' : ''} ${duration}`;
+}
+
+export function describeTaperTimes({ slots }: ScheduleInput, formatter: DateFormatter): string {
+  return `Every day at ${describeTimes(slots, formatter)}`;
+}
+
+function describeTaper(steps: readonly TaperStep[], schedule: ScheduleInput, formatter: DateFormatter): string {
+  const stepDescriptions = steps.map((step) => describeTaperStep(step, schedule));
+  return `${describeTaperTimes(schedule, formatter)}: ${stepDescriptions.join(', then ')}`;
 }
 
 function describeDoses(schedule: ScheduleInput, formatter: DateFormatter): string {

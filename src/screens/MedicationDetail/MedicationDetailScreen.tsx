@@ -35,6 +35,7 @@ export function MedicationDetailScreen({ navigation, route }: RootScreenProps<'M
 
   return (
     <StackScreen
+      scrolledTitle={medication.name}
       onBack={goBack}
       action={{
         label: 'Edit',

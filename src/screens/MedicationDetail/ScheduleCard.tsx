@@ -12,7 +12,7 @@ import type { MedicationDetail } from '../../domain/overview/medicationDetail';
 import { describePosition } from '../../domain/overview/medicationMarks';
 import { findNextDose, formatDose } from '../../domain/overview/nextDose';
 import { listTaperTimeline } from '../../domain/overview/taperTimeline';
-import { describeSchedule } from '../../domain/schedule/describeSchedule';
+import { describeSchedule, describeTaperTimes } from '../../domain/schedule/describeSchedule';
 import type { CalendarDate } from '../../domain/time/calendarDate';
 import { MINUTE_MS, toLocalDateTime } from '../../domain/time/instant';
 import { useNow } from '../../queries/useNow';
@@ -42,12 +42,15 @@ export function ScheduleCard({ detail }: { detail: MedicationDetail }): ReactEle
   const now = useNow();
   const { medication, status, state, doses, today } = detail;
   const taperSteps = listTaperTimeline(detail, formatter);
+  const { schedule, asNeeded } = medication;
+  // The timeline lists the steps, but neither an as-needed rule nor an end.
+  const isTimelineComplete = taperSteps.length > 0 && asNeeded === null && schedule.end.kind === 'none';
   const nextDose = findNextDose(state, toLocalDateTime(now + MINUTE_MS));
   return (
     <ListGroup>
       <ListRow
         label={status === 'past' ? 'Last schedule' : 'Schedule'}
-        title={describeSchedule(medication, formatter)}
+        title={isTimelineComplete ? describeTaperTimes(schedule, formatter) : describeSchedule(medication, formatter)}
         subtitle={describePosition(detail, formatter)}
       />
       {taperSteps.length > 0 && <TaperTimeline steps={taperSteps} />}
@@ -55,10 +58,8 @@ export function ScheduleCard({ detail }: { detail: MedicationDetail }): ReactEle
       {listDosesToLog(doses, now).map((dose) => (
         <DoseToLogRow key={dose.id} dose={dose} today={today} />
       ))}
-      {nextDose && (
-        <ListRow label="Next dose" title={formatDose(nextDose, medication.schedule.unit, today, formatter)} />
-      )}
-      {medication.asNeeded !== null && status === 'active' && (
+      {nextDose && <ListRow label="Next dose" title={formatDose(nextDose, schedule.unit, today, formatter)} />}
+      {asNeeded !== null && status === 'active' && (
         <ActionRow
           icon={Plus}
           label="Log a dose"

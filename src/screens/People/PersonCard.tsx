@@ -25,6 +25,10 @@ import { MARK_APPEARANCES } from '../medications/markAppearances';
 const MAX_TILE_COUNT = 6;
 const TILE_SIZE = 36;
 
+function getCircleSize(isLargeText: boolean): number {
+  return isLargeText ? 64 : 52;
+}
+
 function listBadges({ person, currentMedications, doses }: PersonOverview, now: Instant): BadgeContent[] {
   const badges: BadgeContent[] = [];
   const unloggedCount = listDosesToLog(doses, now).length;
@@ -37,13 +41,18 @@ function listBadges({ person, currentMedications, doses }: PersonOverview, now: 
 }
 
 function DayProgressRing({ doses }: Pick<PersonOverview, 'doses'>): ReactElement | null {
+  const styles = useStyles();
   const { isLargeText } = useTheme();
   const { loggedCount, doseCount } = getDayProgress(doses);
   if (doseCount === 0) return null;
   return (
-    <View role="img" aria-label={`${loggedCount} of ${formatCount(doseCount, 'dose')} logged today`}>
-      <ProgressRing progress={loggedCount / doseCount} size={isLargeText ? 72 : 52} strokeWidth={4}>
-        <Text aria-hidden variant="label" weight="bold" color="text" maxScale={isLargeText ? 1.5 : 1.1}>
+    <View
+      role="img"
+      aria-label={`${loggedCount} of ${formatCount(doseCount, 'dose')} logged today`}
+      style={styles.ring}
+    >
+      <ProgressRing progress={loggedCount / doseCount} size={getCircleSize(isLargeText)} strokeWidth={4}>
+        <Text aria-hidden variant="label" weight="bold" color="text" maxScale={isLargeText ? 1.3 : 1.1}>
           {`${loggedCount}/${doseCount}`}
         </Text>
       </ProgressRing>
@@ -66,21 +75,17 @@ export const PersonCard = memo(function PersonCard({ overview, onOpen }: PersonC
   const badges = listBadges(overview, now);
   const iconCount = currentMedications.length > MAX_TILE_COUNT ? MAX_TILE_COUNT - 1 : currentMedications.length;
 
-  const titles = (
-    <View style={styles.titles}>
-      <Text variant="section">{person.name}</Text>
-      <Text variant="secondary">{describeMedicationCount(overview)}</Text>
-    </View>
-  );
   return (
     <Touchable onPress={() => onOpen(person.id)}>
       <Card>
         <View style={styles.header}>
-          <PersonAvatar person={person} />
-          {!isLargeText && titles}
+          <PersonAvatar person={person} size={getCircleSize(isLargeText)} />
+          <View style={styles.titles}>
+            <Text variant="section">{person.name}</Text>
+            <Text variant="secondary">{describeMedicationCount(overview)}</Text>
+          </View>
           <DayProgressRing doses={doses} />
         </View>
-        {isLargeText && titles}
         {iconCount > 0 && (
           <View aria-hidden style={styles.tiles}>
             {currentMedications.slice(0, iconCount).map(({ medication }) => (
@@ -101,7 +106,9 @@ export const PersonCard = memo(function PersonCard({ overview, onOpen }: PersonC
 });
 
 const useStyles = createStyles(({ colors, isLargeText }) => ({
-  header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.md },
+  header: isLargeText ? { gap: SPACING.md } : { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  // The ring follows the name in reading order, also where it is drawn above the name.
+  ring: isLargeText ? { position: 'absolute', top: 0, right: 0 } : {},
   titles: isLargeText ? {} : { flex: 1 },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   overflowTile: {

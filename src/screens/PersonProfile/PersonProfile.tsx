@@ -39,6 +39,7 @@ export function PersonProfile({ overview }: { overview: PersonOverview }): React
 
   return (
     <StackScreen
+      scrolledTitle={person.name}
       onBack={() => navigation.goBack()}
       action={{
         label: 'Edit',

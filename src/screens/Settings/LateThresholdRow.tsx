@@ -29,7 +29,7 @@ export function LateThresholdRow(): ReactElement {
         <NumberSheet
           title={TITLE}
           label="Minutes after a dose’s time"
-          hint={`From 0 to ${MAX_LATE_THRESHOLD_MINUTES}. A dose taken later than this is logged as late. Doses already logged stay as they are.`}
+          hint={`From 0 to ${MAX_LATE_THRESHOLD_MINUTES}. Doses already logged stay as they are.`}
           unit="min"
           initialText={String(lateThresholdMinutes)}
           keyboardType="number-pad"

@@ -27,6 +27,7 @@ export function SettingsScreen(): ReactElement {
       <ListGroup>
         <LateThresholdRow />
       </ListGroup>
+      <Footnote text="A dose taken later than this is logged as late." />
       <DataSettings />
       <SectionHeader title="About" />
       <ListGroup>

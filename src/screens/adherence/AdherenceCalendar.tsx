@@ -4,19 +4,14 @@ import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { LoadingState } from '../../components/LoadingState';
 import { Text } from '../../components/Text';
-import {
-  ADHERENCE_DEFINITION,
-  countOutcomes,
-  getAdherence,
-  listReportedDoses,
-  type OutcomeCounts,
-} from '../../domain/report/adherence';
+import { countOutcomes, getAdherence, listReportedDoses, type OutcomeCounts } from '../../domain/report/adherence';
 import { createTimeline } from '../../domain/report/timeline';
 import { getTrailingRange } from '../../domain/time/calendarDate';
 import { useDoseHistory } from '../../queries/useDoseHistory';
 import { useCalendarToday, useNow } from '../../queries/useNow';
 import { useSettings } from '../../queries/useSettings';
 import { SPACING } from '../../theme/layout';
+import { AdherenceDefinition } from './AdherenceDefinition';
 import { CalendarGrid } from './CalendarGrid';
 import { OutcomeBadges } from './OutcomeBadges';
 
@@ -61,11 +56,7 @@ export function AdherenceCalendar({ medicationId }: { medicationId: string }): R
       </View>
       <CalendarGrid timeline={createTimeline(doses, range)} today={today} />
       <OutcomeBadges counts={counts} />
-      {getAdherence(counts) !== null && (
-        <Text variant="label" weight="regular">
-          {ADHERENCE_DEFINITION}
-        </Text>
-      )}
+      {getAdherence(counts) !== null && <AdherenceDefinition />}
     </Card>
   );
 }
