@@ -47,7 +47,9 @@ describe('schedule', () => {
     await press('Log a dose');
     await press(/^(Log dose|Save)$/);
 
-    expect(await screen.findByRole('button', { name: /^Today, 8:04 AM, Taken, 10 mg · 2 tablets/ })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: /^Today, 8:04 AM, 10 mg · 2 tablets.*, Taken$/ }),
+    ).toBeOnTheScreen();
   });
 });
 
@@ -93,7 +95,7 @@ describe('history', () => {
       await editMedication(services, id, { strength: '20 mg' });
     });
 
-    const name = 'Yesterday, 8:00 AM, Late, 10 mg · 1 tablet, Taken at 9:30 AM, Slept in';
+    const name = 'Yesterday, 8:00 AM, 10 mg · 1 tablet, Taken at 9:30 AM, Slept in, Late';
     expect(screen.getByRole('button', { name })).toBeOnTheScreen();
   });
 
@@ -129,7 +131,7 @@ describe('history', () => {
   ])('opens a %s record', async (_, options, addRecord) => {
     await openMedication(options, addRecord);
 
-    await press(/Headache$/);
+    await press(/Headache, /);
 
     expect(await screen.findByLabelText('Note')).toHaveDisplayValue('Headache');
   });

@@ -61,7 +61,6 @@ export function ReminderSettings(): ReactElement {
         <ListRow
           title="Reminder check"
           subtitle="See what is set and send a test"
-          accessibilityLabel="Reminder check"
           onPress={() => navigation.navigate('ReminderCheck')}
         />
       </ListGroup>
