@@ -45,6 +45,9 @@ export const listStoredPaths = ({ services }) => [...services.files.contents.key
 /** Saves the open editor and returns the household's only medication. */
 export async function saveEditor(app) {
   await press('Save');
+  // The Jest presets have 200% text, at which the schedule is confirmed in a dialog.
+  await screen.findByText('Check the schedule');
+  await press('Save');
   await app.waitUntilIdle();
   const [medication] = await app.services.database.read((sql) => listMedications(sql));
   return medication;

@@ -5,29 +5,31 @@ import { createPhoneServices, renderApp } from '../renderApp';
 import { chooseOption } from '../renderEditor';
 import { choosePickerValue, enterText, press } from '../screenActions';
 
-async function openProfile(now, prepare = async () => undefined) {
+async function openProfile(now, { prepare = async () => undefined, fontScale = 1 } = {}) {
   const services = createPhoneServices({ now });
   await acceptDisclaimer(services);
   await prepare(services, await addPerson(services));
-  const app = await renderApp(services);
+  const app = await renderApp(services, { fontScale });
   await press('People', 'tab');
   await press('Mom');
   return app;
 }
 
-async function openNewMedication() {
-  const app = await openProfile('2027-02-01T06:00');
+async function openNewMedication(options) {
+  const app = await openProfile('2027-02-01T06:00', options);
   await press('Add medication');
   await press('Enter manually');
   return app;
 }
 
 async function openLisinopril(prepare = async () => undefined) {
-  const app = await openProfile('2027-02-01T09:00', async (services, personId) => {
-    await services.notifications.requestPermission();
-    await services.notifications.requestExactAlarms();
-    await addMedication(services, personId);
-    await prepare(services);
+  const app = await openProfile('2027-02-01T09:00', {
+    async prepare(services, personId) {
+      await services.notifications.requestPermission();
+      await services.notifications.requestExactAlarms();
+      await addMedication(services, personId);
+      await prepare(services);
+    },
   });
   await press(/^Lisinopril/);
   await press('Edit');
@@ -69,6 +71,30 @@ describe('the medication editor', () => {
       { date: '2027-02-01', time: '08:00', name: 'Lisinopril', record: { status: 'taken' } },
       { date: '2027-02-02', time: '10:00', name: 'Zestril', record: null },
     ]);
+  });
+});
+
+describe('at 200% text on a small screen', () => {
+  async function submitWarfarin() {
+    const app = await openNewMedication({ fontScale: 2 });
+    await enterText('Name', 'Warfarin');
+    await press('Save');
+    return app;
+  }
+
+  it('restates the schedule with its next dates before saving', async () => {
+    await submitWarfarin();
+
+    expect(await screen.findByText(/^1\stablet every day at 8:00\sAM\.\s+Next: Today/)).toBeOnTheScreen();
+  });
+
+  it('saves nothing when the user keeps editing', async () => {
+    const app = await submitWarfarin();
+
+    await press('Keep editing');
+    await app.waitUntilIdle();
+
+    expect(await getDoses(app.services, '2027-02-01')).toEqual([]);
   });
 });
 

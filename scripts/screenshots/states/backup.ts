@@ -41,7 +41,7 @@ function defineState(
   name: string,
   text: string | RegExp,
   prepare: ScreenState['prepare'],
-  parameters: Parameters = { sample: 'reference' },
+  parameters: Parameters = { sample: 'completeDay' },
 ): ScreenState {
   return {
     name,
@@ -115,7 +115,7 @@ export const BACKUP_STATES: ScreenState[] = [
   defineRefusal('restore-damaged', 'This backup is damaged', (bytes) => bytes.fill(0, 100, 110)),
   defineState('erase-confirmation', 'Erase all data?', (page) => click(page, 'button', 'Erase all data')),
   defineState('app-lock-no-passcode', 'Set a passcode first', (page) => click(page, 'switch', 'App lock'), {
-    sample: 'reference',
+    sample: 'completeDay',
     authentication: 'unavailable',
   }),
   defineState('app-lock-locked', 'The app is locked', lockApp),

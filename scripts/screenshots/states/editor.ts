@@ -1,11 +1,11 @@
 import type { Page } from '@playwright/test';
+import type { FailureKind } from '../../../dev/settings';
 import { openChooser, scanSample } from '../../../test/e2e/support/labelScan';
 import {
   addPhoto,
   chooseOption,
   choosePickerValue,
   chooseScheduleKind,
-  fillField,
   fillMedication,
   getControl,
   openNewMedication,
@@ -13,7 +13,7 @@ import {
   openStoredMedication,
 } from '../../../test/e2e/support/medicationEditor';
 import { reloadPreview } from '../../preview/previewPage';
-import { enableFailure, showText } from '../pageActions';
+import { enableFailure, enterText, showText } from '../pageActions';
 import type { ScreenState } from '../screenState';
 
 type Prepare = ScreenState['prepare'];
@@ -24,11 +24,20 @@ async function scrollToTop(page: Page, heading: string): Promise<void> {
   await getControl(page, heading, 'heading').evaluate((element) => element.scrollIntoView({ block: 'start' }));
 }
 
+/** Where the summary is not pinned, Save opens a dialog that has it and a second Save button. */
+async function saveForm(page: Page): Promise<void> {
+  const isSummaryPinned = await page.getByRole('status').filter({ hasText: 'Next:' }).isVisible();
+  await getControl(page, 'Save').click();
+  if (isSummaryPinned) return;
+  await showText(page, 'Check the schedule');
+  await getControl(page, 'Save').click();
+}
+
 /** `prepare` starts in an empty editor for Mom. */
 function defineNewState(name: string, prepare: Prepare, parameters = {}): ScreenState {
   return {
     name,
-    parameters: { sample: 'reference', ...parameters },
+    parameters: { sample: 'noMedications', ...parameters },
     async prepare(page) {
       await openProfile(page, 'Mom');
       await openNewMedication(page);
@@ -54,9 +63,9 @@ function defineStoredState(name: string, personName: string, medicationName: str
 function defineScanState(name: string, sampleName: string, expectedText: string): ScreenState {
   return {
     name,
-    parameters: { sample: 'reference' },
+    parameters: { sample: 'noMedications' },
     async prepare(page) {
-      await openChooser(page, 'Sam');
+      await openChooser(page, 'Mom');
       await getControl(page, /^Scan label/).click();
       await scanSample(page, sampleName);
       await getControl(page, 'Continue').click();
@@ -65,34 +74,52 @@ function defineScanState(name: string, sampleName: string, expectedText: string)
   };
 }
 
+function defineUnloadedState(name: string, failure: FailureKind, waitForState: Prepare): ScreenState {
+  return {
+    name,
+    parameters: { sample: 'noMedications' },
+    async prepare(page) {
+      await openChooser(page, 'Mom');
+      await enableFailure(page, failure);
+      await getControl(page, /^Enter manually/).click();
+      await showText(page, 'New medication');
+      await waitForState(page);
+    },
+  };
+}
+
 export const EDITOR_STATES: ScreenState[] = [
+  defineUnloadedState('editor-loading', 'stalledReads', (page) => getControl(page, 'Loading', 'progressbar').waitFor()),
+  defineUnloadedState('editor-load-error', 'databaseRead', (page) => getControl(page, 'Retry').waitFor()),
   defineScanState('editor-from-scan', 'Clear label', 'I checked against the label'),
   defineScanState('editor-scan-without-schedule', 'Left half of a label', 'The scan gave no schedule'),
   {
     ...defineStoredState('editor-start-question', 'Mom', 'Lisinopril', async (page) => {
       await getControl(page, 'Add a time').click();
-      await getControl(page, 'Save').click();
+      await saveForm(page);
       await getControl(page, 'Start tomorrow').waitFor();
     }),
     parameters: { sample: 'completeDay' },
   },
   defineNewState('editor-restored', async (page) => {
-    await fillField(page, 'Strength', '5 mg');
+    await enterText(page, 'Strength', '5 mg');
     await page.evaluate(() => window.preview?.setForeground(false));
     await reloadPreview(page);
     await showText(page, 'Your unsaved changes were kept.');
   }),
   defineNewState('editor-new', (page) => getControl(page, 'Save').waitFor()),
   defineNewState('editor-suggestions', async (page) => {
-    await fillField(page, 'Name', 'gabapintin');
+    await enterText(page, 'Name', 'gabapintin');
     await getControl(page, /^Gabapentin,/).click();
   }),
-  defineNewState('editor-duplicate', (page) => fillMedication(page, { name: 'Warfarin', strength: '2 mg' })),
+  defineNewState('editor-duplicate', (page) => fillMedication(page, { name: 'Lisinopril', strength: '20 mg' }), {
+    sample: 'completeDay',
+  }),
   defineNewState('editor-long-name', (page) => fillMedication(page, { name: LONG_NAME, strength: '7.5-325 mg/15 mL' })),
   defineNewState('editor-errors', async (page) => {
     await chooseScheduleKind(page, 'Some days');
-    await fillField(page, 'Quantity, time 1', '1,000');
-    await fillField(page, 'Name', 'Q');
+    await enterText(page, 'Quantity, time 1', '1,000');
+    await enterText(page, 'Name', 'Q');
     await getControl(page, 'Save').click();
     await page.getByRole('alert').first().waitFor();
   }),
@@ -105,7 +132,7 @@ export const EDITOR_STATES: ScreenState[] = [
   }),
   defineNewState('editor-alternating', async (page) => {
     await chooseScheduleKind(page, 'Alternating');
-    await fillField(page, 'Days 2, 4, 6…, time 1', '1½');
+    await enterText(page, 'Days 2, 4, 6…, time 1', '1½');
     await scrollToTop(page, 'Schedule');
   }),
   defineNewState('editor-taper-errors', async (page) => {
@@ -118,7 +145,7 @@ export const EDITOR_STATES: ScreenState[] = [
     await showText(page, 'Fill in earlier days');
   }),
   defineNewState('editor-directions', async (page) => {
-    await fillField(page, 'Directions', 'Take 2 tablets twice daily for 10 days');
+    await enterText(page, 'Directions', 'Take 2 tablets twice daily for 10 days');
     await showText(page, 'Use this schedule');
   }),
   defineNewState('editor-icon', (page) => getControl(page, /^Icon,/).click()),
@@ -133,7 +160,7 @@ export const EDITOR_STATES: ScreenState[] = [
     { camera: 'blocked' },
   ),
   defineNewState('editor-discard', async (page) => {
-    await fillField(page, 'Strength', '5 mg');
+    await enterText(page, 'Strength', '5 mg');
     await getControl(page, 'Cancel').click();
   }),
   defineNewState('photo-viewer', async (page) => {
@@ -141,6 +168,14 @@ export const EDITOR_STATES: ScreenState[] = [
     await addPhoto(page, 'pill');
     await getControl(page, 'Bottle photo, 1 of 2').click();
     await getControl(page, 'Next photo').waitFor();
+  }),
+  defineStoredState('editor-changed-kind', 'Mom', 'Ibandronate', (page) => chooseScheduleKind(page, 'Daily')),
+  defineNewState('editor-schedule-check', async (page) => {
+    await enterText(page, 'Name', 'Warfarin');
+    await page.evaluate(() => window.preview?.updateSettings({ fontScale: 2 }));
+    await page.getByText('Next:').waitFor({ state: 'hidden' });
+    await getControl(page, 'Save').click();
+    await showText(page, 'Check the schedule');
   }),
   defineStoredState('editor-some-days', 'Mom', 'Warfarin'),
   defineStoredState('editor-interval', 'Mom', 'Furosemide'),
@@ -153,7 +188,7 @@ export const EDITOR_STATES: ScreenState[] = [
   defineStoredState('editor-mark-past', 'Mom', 'Lisinopril', (page) => getControl(page, 'Mark as past').click()),
   defineStoredState('editor-save-failed', 'Mom', 'Lisinopril', async (page) => {
     await enableFailure(page, 'databaseWrite');
-    await getControl(page, 'Save').click();
+    await saveForm(page);
     await getControl(page, 'OK').waitFor();
   }),
 ];

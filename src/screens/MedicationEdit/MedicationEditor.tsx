@@ -3,15 +3,20 @@ import Archive from 'lucide-react-native/icons/archive';
 import { useState, type ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { useDialog } from '../../components/DialogProvider';
 import { FormScreen } from '../../components/FormScreen';
 import { PersonLine } from '../../components/PersonLine';
+import { useDateFormatter } from '../../components/useDateFormatter';
 import type { EditorValues } from '../../domain/editor/editorValues';
+import { summarizeSchedule } from '../../domain/editor/summarizeSchedule';
 import type { Submission } from '../../domain/editor/validateValues';
 import { getMedicationStatus } from '../../domain/medication/medication';
+import { useServices } from '../../services/ServicesContext';
 import { SPACING } from '../../theme/layout';
+import { useTheme } from '../../theme/theme';
 import { DetailsSection } from './DetailsSection';
 import { useEditorSession } from './editorSession';
 import { EssentialsSection } from './EssentialsSection';
@@ -32,6 +37,9 @@ interface MedicationEditorProps {
   isRestored: boolean;
 }
 
+/** In points at the default text size. Below it the summary would crowd out the form, so Save shows it in a dialog. */
+const MIN_PINNED_SUMMARY_SCREEN_HEIGHT = 480;
+
 const RESTORE_NOTICE = { text: 'Your unsaved changes were kept.' };
 const EARLIER_START_NOTICE = {
   kind: 'warning',
@@ -41,6 +49,9 @@ const EARLIER_START_NOTICE = {
 export function MedicationEditor({ title, initialValues, isRestored }: MedicationEditorProps): ReactElement {
   const navigation = useNavigation();
   const dialog = useDialog();
+  const formatter = useDateFormatter();
+  const { clock } = useServices();
+  const isSummaryPinned = useSafeAreaFrame().height / useTheme().fontScale >= MIN_PINNED_SUMMARY_SCREEN_HEIGHT;
   const { context, data } = useEditorSession();
   const { stored, today } = context;
   const form = useForm<EditorValues, unknown, Submission>({
@@ -62,6 +73,17 @@ export function MedicationEditor({ title, initialValues, isRestored }: Medicatio
   const allowLeaving = useDiscardGuard(startsUnsaved || isDirty, draft);
   const { mutate: save, isPending } = useSaveMedication(stored === null, draft, allowLeaving);
 
+  async function confirmSchedule(submission: Submission): Promise<void> {
+    const { sentence, lines } = summarizeSchedule(submission.input, data.state, clock.getNow(), formatter);
+    const isConfirmed = await dialog.confirm({
+      title: 'Check the schedule',
+      message: [sentence, ...lines].join('\n\n'),
+      confirmLabel: 'Save',
+      cancelLabel: 'Keep editing',
+    });
+    if (isConfirmed) save(submission);
+  }
+
   async function confirmMarkPast(submission: Submission): Promise<void> {
     const isConfirmed = await dialog.confirm({
       title: `Mark ${submission.input.details.name} as past?`,
@@ -78,8 +100,8 @@ export function MedicationEditor({ title, initialValues, isRestored }: Medicatio
 
   const footer = (
     <>
-      <ScheduleSummary />
-      <Button label="Save" isBusy={isPending} onPress={() => submit(save)} />
+      {isSummaryPinned && <ScheduleSummary />}
+      <Button label="Save" isBusy={isPending} onPress={() => submit(isSummaryPinned ? save : confirmSchedule)} />
     </>
   );
 

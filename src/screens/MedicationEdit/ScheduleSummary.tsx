@@ -7,10 +7,9 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { useDateFormatter } from '../../components/useDateFormatter';
-import { describeOutlook } from '../../domain/editor/describeOutlook';
 import type { EditorValues } from '../../domain/editor/editorValues';
+import { summarizeSchedule } from '../../domain/editor/summarizeSchedule';
 import { validateSchedule } from '../../domain/editor/validateValues';
-import { describeSchedule } from '../../domain/schedule/describeSchedule';
 import { useNow } from '../../queries/useNow';
 import { createStyles } from '../../theme/createStyles';
 import { RADIUS, SPACING } from '../../theme/layout';
@@ -36,15 +35,9 @@ export function ScheduleSummary(): ReactElement {
   >({ name: ['schedule', 'startDate', 'shouldFillEarlierDays'] });
 
   const result = validateSchedule({ schedule, startDate, shouldFillEarlierDays }, context);
-  const sentence = result.isValid
-    ? describeSchedule({ schedule: result.input.schedule, asNeeded: result.input.details.asNeeded }, formatter)
-    : 'The schedule isn’t complete yet';
-  const lines = result.isValid
-    ? describeOutlook(result.input, data.state, now, formatter)
-    : [...result.errors.values()].slice(0, 1);
-  const storedSentence = context.stored && describeSchedule(context.stored, formatter);
-  // A stray tap can turn a weekly schedule into a daily one, so a change is shown beside what it replaces.
-  if (result.isValid && storedSentence !== null && storedSentence !== sentence) lines.push(`Was: ${storedSentence}`);
+  const { sentence, lines } = result.isValid
+    ? summarizeSchedule(result.input, data.state, now, formatter)
+    : { sentence: 'The schedule isn’t complete yet.', lines: [...result.errors.values()].slice(0, 1) };
   const color = result.isValid ? 'primary' : 'textSecondary';
   return (
     <ScrollView
@@ -56,7 +49,7 @@ export function ScheduleSummary(): ReactElement {
       {!isLargeText && <Icon icon={CalendarCheck} color={color} />}
       <View accessible role="status" style={styles.texts}>
         <Text variant="secondary" weight="semibold" color={color} maxScale={MAX_TEXT_SCALE}>
-          {`${sentence}.`}
+          {sentence}
         </Text>
         {lines.map((line) => (
           <Text key={line} variant="label" weight="medium" color={color} maxScale={MAX_TEXT_SCALE}>

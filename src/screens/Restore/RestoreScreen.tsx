@@ -9,6 +9,7 @@ import { useDateFormatter } from '../../components/useDateFormatter';
 import { BackupError } from '../../domain/backup/backupErrors';
 import type { EntryCounts } from '../../domain/backup/backupFormat';
 import { describeContents } from '../../domain/backup/describeContents';
+import { NO_BREAK_SPACE } from '../../domain/text/phrases';
 import { toLocalDateTime } from '../../domain/time/instant';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useEntryCounts } from '../../queries/useEntryCounts';
@@ -34,9 +35,10 @@ export function RestoreScreen({ navigation }: RootScreenProps<'Restore'>): React
     // New tabs drop every selection of the replaced data. At first launch the navigator opens them by itself.
     if (!isFirstLaunch && navigation.isFocused()) navigation.reset({ routes: [{ name: 'Tabs' }] });
     const { date, time } = toLocalDateTime(manifest.createdAt);
+    const dateText = formatDate(date, 'withYear').replaceAll(' ', NO_BREAK_SPACE);
     await dialog.inform({
       title: 'Backup restored',
-      message: `Anything logged or changed after ${formatDate(date, 'withYear')} at ${formatTime(time)} isn’t in it, so a dose that was already taken may show as due.`,
+      message: `Anything logged or changed after ${dateText} at ${formatTime(time)} isn’t in it, so a dose that was already taken may show as due.`,
     });
     if (manifest.counts.medications > 0) await promptForPermissions();
   }

@@ -44,6 +44,8 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     overflow: 'hidden',
     borderRadius: RADIUS.button,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.track,
   },
   caption: {
@@ -53,6 +55,6 @@ const useStyles = createStyles(({ colors }) => ({
     paddingVertical: 1,
     paddingHorizontal: SPACING.sm,
     borderRadius: RADIUS.round,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.surfaceMuted,
   },
 }));

@@ -98,7 +98,7 @@ export async function fillMedication(page: Page, entry: MedicationEntry): Promis
 /** Opens a person's profile from any tab. */
 export async function openProfile(page: Page, personName: string): Promise<void> {
   await getControl(page, 'People', 'tab').click();
-  await getControl(page, new RegExp(`^${personName}`)).click();
+  await getControl(page, new RegExp(`\\b${personName}\\b`)).click();
 }
 
 /** Opens an empty editor from a person's profile. */

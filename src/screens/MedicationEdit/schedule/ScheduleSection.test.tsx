@@ -130,6 +130,13 @@ describe('kinds', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('Enter a quantity.');
   });
 
+  it('offers to remove only the steps of a running taper that have not finished', async () => {
+    const steps = [4, 3].map((quantity) => ({ quantity, dayCount: 2 }));
+    await renderEditor({ stored: { ageDayCount: 3, schedule: { pattern: { kind: 'taper', steps } } } });
+
+    expect(screen.getByRole('button', { name: /^Remove step/ })).toHaveAccessibleName('Remove step 2');
+  });
+
   it('changes a taper midway without changing earlier days', async () => {
     const steps = [4, 3].map((quantity) => ({ quantity, dayCount: 2 }));
     const editor = await renderEditor({ stored: { ageDayCount: 3, schedule: { pattern: { kind: 'taper', steps } } } });

@@ -10,7 +10,7 @@ import type { PatternValues } from '../../../domain/editor/editorValues';
 import { getTypedUnitLabel, parseCount } from '../../../domain/editor/numberText';
 import type { DoseUnit } from '../../../domain/medication/quantity';
 import { createStyles } from '../../../theme/createStyles';
-import { RADIUS, SPACING } from '../../../theme/layout';
+import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '../../../theme/layout';
 import { useTheme } from '../../../theme/theme';
 import { FONT_FAMILIES } from '../../../theme/typography';
 
@@ -26,7 +26,8 @@ interface TaperStepRowProps {
   isOpenEnded: boolean;
   errors: Record<keyof StepValues, string | undefined>;
   onChange: (step: StepValues) => void;
-  onRemove: () => void;
+  /** Undefined for a step that cannot be removed. */
+  onRemove: (() => void) | undefined;
 }
 
 export function TaperStepRow(props: TaperStepRowProps): ReactElement {
@@ -67,13 +68,15 @@ export function TaperStepRow(props: TaperStepRowProps): ReactElement {
             {!isLargeText && datesText}
             {isCurrent && <Badge label="Now" tone="primary" />}
           </View>
-          <IconButton
-            icon={Trash}
-            iconSize={18}
-            color="textSecondary"
-            label={`Remove step ${stepNumber}`}
-            onPress={onRemove}
-          />
+          {onRemove && (
+            <IconButton
+              icon={Trash}
+              iconSize={18}
+              color="textSecondary"
+              label={`Remove step ${stepNumber}`}
+              onPress={onRemove}
+            />
+          )}
         </View>
         {isLargeText && datesText}
         <View style={styles.inputs}>
@@ -108,7 +111,7 @@ const useStyles = createStyles(({ colors, fontScale, isLargeText }) => ({
   currentDot: { borderColor: colors.primary, backgroundColor: colors.primary },
   line: { flex: 1, width: 2, marginBottom: -DOT_OFFSET, backgroundColor: colors.border },
   body: { flex: 1, paddingBottom: isLargeText ? SPACING.lg : SPACING.xs },
-  header: { flexDirection: 'row', alignItems: 'flex-start', marginRight: -SPACING.md },
+  header: { flexDirection: 'row', alignItems: 'flex-start', minHeight: MIN_TOUCH_TARGET, marginRight: -SPACING.md },
   heading: {
     flex: 1,
     flexDirection: 'row',

@@ -32,6 +32,8 @@ export function TaperSteps(props: ScheduleProps & { anchorDate: CalendarDate }):
       <View style={styles.timeline}>
         {steps.map((step, index) => {
           const datedStep = datedSteps[index];
+          // Removing a finished step would move the later ones earlier, and change today's quantity.
+          const isFinished = stored !== null && (datedStep?.lastDate ?? today) < today;
           return (
             <TaperStepRow
               key={index}
@@ -53,7 +55,9 @@ export function TaperSteps(props: ScheduleProps & { anchorDate: CalendarDate }):
               onChange={(changedStep) =>
                 changePattern({ steps: steps.map((other) => (other === step ? changedStep : other)) })
               }
-              onRemove={() => changePattern({ steps: steps.filter((other) => other !== step) })}
+              onRemove={
+                isFinished ? undefined : () => changePattern({ steps: steps.filter((other) => other !== step) })
+              }
             />
           );
         })}
