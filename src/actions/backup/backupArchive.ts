@@ -1,10 +1,10 @@
 import { strFromU8 } from 'fflate';
 import { createDamagedFileError, quoteText } from '../../domain/backup/backupErrors';
 import { getPagePath, MANIFEST_PATH, type Manifest } from '../../domain/backup/backupFormat';
-import type { CollectionName, Entries } from '../../domain/backup/entrySchemas';
+import type { CollectionName } from '../../domain/backup/entrySchemas';
 import { checkLimit } from '../../domain/backup/limits';
 import { locateFiles } from '../../domain/backup/locateFiles';
-import { parseEntries, parseManifest } from '../../domain/backup/parseEntries';
+import { parseManifest } from '../../domain/backup/parseEntries';
 import { sumBy } from '../../domain/reminder/collections';
 import type { PickedFile } from '../../services/fileExchange';
 import type { AdvanceProgress } from './progress';
@@ -45,12 +45,12 @@ export async function openArchive(file: PickedFile): Promise<BackupArchive> {
   return { manifest, readFile, hasFile: (path) => entriesByPath.has(path) };
 }
 
-/** Calls `handlePage` with each page's validated entries and the index of its first entry. */
-export async function readCollection<Name extends CollectionName>(
+/** Calls `handlePage` with each page's unvalidated entries and the index of its first entry. */
+export async function readPages(
   { manifest, readFile }: BackupArchive,
-  collectionName: Name,
+  collectionName: CollectionName,
   advanceProgress: AdvanceProgress,
-  handlePage: (entries: Entries[Name][], firstIndex: number) => Promise<void> | void,
+  handlePage: (page: unknown[], firstIndex: number) => Promise<void> | void,
 ): Promise<void> {
   const entryCount = manifest.counts[collectionName];
   for (let pageIndex = 0, firstIndex = 0; firstIndex < entryCount; pageIndex++) {
@@ -62,9 +62,8 @@ export async function readCollection<Name extends CollectionName>(
         `The file ${quoteText(path)} doesn’t match the backup’s list of contents.`,
       );
     }
-    const entries = parseEntries(collectionName, page, firstIndex);
     await advanceProgress(page.length);
-    await handlePage(entries, firstIndex);
+    await handlePage(page, firstIndex);
     firstIndex += page.length;
   }
 }

@@ -1,11 +1,11 @@
 import { COLLECTION_NAMES } from '../../domain/backup/backupFormat';
 import type { CollectionName, Entries } from '../../domain/backup/entrySchemas';
-import { createEntryError } from '../../domain/backup/parseEntries';
+import { createEntryError, parseEntries } from '../../domain/backup/parseEntries';
 import { createReferenceChecks } from '../../domain/backup/referenceChecks';
 import type { Photo } from '../../domain/medication/photo';
 import type { Person } from '../../domain/person/person';
 import type { PickedFile } from '../../services/fileExchange';
-import { openArchive, readCollection, type BackupArchive } from './backupArchive';
+import { openArchive, readPages, type BackupArchive } from './backupArchive';
 import { createProgress, PHOTO_WORK_COUNT, type ProgressOptions } from './progress';
 
 /** A backup whose every entry and photo has been validated. */
@@ -22,7 +22,7 @@ export async function inspectBackup(file: PickedFile, options: ProgressOptions =
   const referenceChecks = createReferenceChecks(archive.hasFile);
   const keptEntries: { [Name in CollectionName]?: Entries[Name][] } = { people: [], photos: [] };
 
-  function checkPage<Name extends CollectionName>(name: Name, entries: Entries[Name][], firstIndex: number): void {
+  function checkEntries<Name extends CollectionName>(name: Name, entries: Entries[Name][], firstIndex: number): void {
     entries.forEach((entry, index) => {
       const problem = referenceChecks[name](entry);
       if (problem !== null) throw createEntryError(name, firstIndex + index, entry, problem);
@@ -31,7 +31,9 @@ export async function inspectBackup(file: PickedFile, options: ProgressOptions =
   }
 
   for (const name of COLLECTION_NAMES) {
-    await readCollection(archive, name, advanceProgress, (entries, firstIndex) => checkPage(name, entries, firstIndex));
+    await readPages(archive, name, advanceProgress, (page, firstIndex) =>
+      checkEntries(name, parseEntries(name, page, firstIndex), firstIndex),
+    );
   }
   const { people = [], photos = [] } = keptEntries;
   for (const { filePath } of photos) {

@@ -2,6 +2,9 @@ import { deleteHousehold, insertEntries } from '../../database/collections';
 import { listPhotos } from '../../database/photoRepository';
 import { getSettings, writeSettings } from '../../database/settingsRepository';
 import { COLLECTION_NAMES } from '../../domain/backup/backupFormat';
+import type { CollectionName } from '../../domain/backup/entrySchemas';
+import { parseEntries } from '../../domain/backup/parseEntries';
+import type { DoseRecord } from '../../domain/dose/dose';
 import type { Photo } from '../../domain/medication/photo';
 import type { CoreServices } from '../../services/services';
 import type { SqlExecutor } from '../../services/sqlStorage';
@@ -9,9 +12,19 @@ import { deleteMedicationDraft } from '../medicationDraft';
 import { deletePhotoFiles } from '../photoFiles';
 import { suspendPhotoCleanup } from '../removeStaleFiles';
 import { deleteScanDraft } from '../scanDraft';
-import { readCollection, type BackupArchive } from './backupArchive';
+import { readPages, type BackupArchive } from './backupArchive';
 import type { InspectedBackup } from './inspectBackup';
 import { createProgress, PHOTO_WORK_COUNT, type AdvanceProgress, type ProgressOptions } from './progress';
+
+/**
+ * `inspectBackup` has validated every page, and the CRC-32 shows that it is unchanged. Doses are nearly all entries
+ * and have no nested fields to strip, so they are not parsed again.
+ */
+function insertPage(sql: SqlExecutor, name: CollectionName, page: unknown[], firstIndex: number): Promise<void> {
+  return name === 'doses'
+    ? insertEntries(sql, name, page as DoseRecord[])
+    : insertEntries(sql, name, parseEntries(name, page, firstIndex));
+}
 
 /** Returns the photos that were replaced. */
 async function replaceRows(
@@ -24,7 +37,7 @@ async function replaceRows(
   await deleteHousehold(sql);
   for (const name of COLLECTION_NAMES) {
     if (name === 'photos') await insertEntries(sql, name, newPhotos);
-    else await readCollection(archive, name, advanceProgress, (entries) => insertEntries(sql, name, entries));
+    else await readPages(archive, name, advanceProgress, (page, firstIndex) => insertPage(sql, name, page, firstIndex));
   }
   const { settings, createdAt } = archive.manifest;
   const disclaimerAcceptedAt = (await getSettings(sql)).disclaimerAcceptedAt ?? settings.disclaimerAcceptedAt;
