@@ -2,7 +2,7 @@ import { reloadAppAsync } from 'expo';
 import { loadAsync } from 'expo-font';
 import { notificationAsync, selectionAsync } from 'expo-haptics';
 import { hide } from 'expo-splash-screen';
-import { AppState, Linking } from 'react-native';
+import { AccessibilityInfo, AppState, Linking } from 'react-native';
 import { createDevice } from './device';
 
 jest.mock('expo', () => ({ reloadAppAsync: jest.fn() }));
@@ -113,4 +113,12 @@ it('hides the splash screen', () => {
   device.hideSplashScreen();
 
   expect(hide).toHaveBeenCalledTimes(1);
+});
+
+it('sends a focus event to the view that the screen reader should move to', () => {
+  const view = {};
+
+  device.moveScreenReaderFocus(view);
+
+  expect(AccessibilityInfo.sendAccessibilityEvent).toHaveBeenCalledWith(view, 'focus');
 });

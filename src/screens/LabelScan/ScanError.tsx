@@ -43,7 +43,7 @@ const MESSAGES: Record<ScanProblem | 'cameraRefused', ErrorMessage> = {
   photoError: {
     illustration: 'error',
     title: 'The photo didn’t come through',
-    text: 'Check that your phone has some free storage, then try again.',
+    text: 'Check that your phone has free space, then try again.',
   },
 };
 

@@ -1,5 +1,5 @@
 import { formatMedicationTitle } from '../../medication/quantity';
-import { groupBy } from '../../reminder/collections';
+import { groupBy, sumBy } from '../../reminder/collections';
 import {
   ADHERENCE_DEFINITION,
   countOutcomes,
@@ -16,15 +16,19 @@ import { chunkByLineCount, estimateLineCount, renderHeaderRow, renderHeading, re
 
 const OUTCOMES: Outcome[] = [...SCHEDULED_OUTCOMES, 'asNeeded'];
 const NAME_WIDTH = 27;
-const FIGURE_WIDTH = 18;
+const FIGURE_WIDTH = 17;
+/** The gap between two column labels, in characters. */
+const LABEL_PADDING_LENGTH = 3;
 const MAX_LINE_COUNT = 28;
 
 function renderAdherenceHeader(outcomes: readonly Outcome[]): Markup {
-  const widthPercent = (100 - NAME_WIDTH - FIGURE_WIDTH) / outcomes.length;
+  const labels = outcomes.map((outcome) => OUTCOME_LABELS[outcome]);
+  const getWeight = (label: string): number => label.length + LABEL_PADDING_LENGTH;
+  const widthPerWeight = (100 - NAME_WIDTH - FIGURE_WIDTH) / sumBy(labels, getWeight);
   return renderHeaderRow([
     { label: 'Medication', widthPercent: NAME_WIDTH },
     { label: 'Adherence', widthPercent: FIGURE_WIDTH },
-    ...outcomes.map((outcome) => ({ label: OUTCOME_LABELS[outcome], widthPercent, isNumeric: true })),
+    ...labels.map((label) => ({ label, widthPercent: getWeight(label) * widthPerWeight, isNumeric: true })),
   ]);
 }
 
