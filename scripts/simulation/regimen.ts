@@ -26,7 +26,7 @@ export interface Regimen {
   quantity: number;
 }
 
-export function getWeekday(day: number): number {
+function getWeekday(day: number): number {
   return new Date(day * DAY_MS).getUTCDay();
 }
 

@@ -129,8 +129,7 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
       key TEXT PRIMARY KEY,
       value TEXT NOT NULL
     ) STRICT`,
-  ],
-  [
+
     // The quantity taken in each period since the epoch. Like an index, it follows `dose_record` by itself.
     `CREATE TABLE intake_total (
       medication_id TEXT NOT NULL REFERENCES medication (id) ON DELETE CASCADE,
@@ -138,8 +137,6 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
       quantity REAL NOT NULL,
       PRIMARY KEY (medication_id, period_index)
     ) STRICT, WITHOUT ROWID`,
-    `INSERT INTO intake_total SELECT medication_id, taken_at / ${INTAKE_PERIOD_MS}, total(quantity)
-      FROM dose_record WHERE taken_at IS NOT NULL GROUP BY 1, 2`,
     `CREATE TRIGGER dose_record_inserted AFTER INSERT ON dose_record BEGIN ${ADD_NEW_INTAKE}; END`,
     `CREATE TRIGGER dose_record_deleted AFTER DELETE ON dose_record BEGIN ${SUBTRACT_OLD_INTAKE}; END`,
     `CREATE TRIGGER dose_record_updated AFTER UPDATE ON dose_record BEGIN ${SUBTRACT_OLD_INTAKE}; ${ADD_NEW_INTAKE}; END`,

@@ -12,8 +12,13 @@ async function listAxeViolations(page) {
   return page.evaluate(async () => {
     const context = { include: ['#root'], exclude: ['.preview-ui'] };
     const { violations } = await window.axe.run(context, { iframes: false, resultTypes: ['violations'] });
+    // axe leaves text above the page out of a control's visible label, so the remainder no longer matches its name.
+    const isScrolledPast = (id, { target }) =>
+      id === 'label-content-name-mismatch' && document.querySelector(target[0]).getBoundingClientRect().top < 0;
     return violations.flatMap(({ id, nodes }) =>
-      nodes.map(({ html }) => `${id}: ${html.replace(/ (class|style)=".*?"/g, '')}`),
+      nodes
+        .filter((node) => !isScrolledPast(id, node))
+        .map(({ html }) => `${id}: ${html.replace(/ (class|style)=".*?"/g, '')}`),
     );
   });
 }

@@ -1,7 +1,7 @@
 import type { AsNeededRule } from '../schedule/schedule';
 import { HOUR_MS, MINUTE_MS, type Instant } from '../time/instant';
 
-export const USAGE_WINDOW_MS = 24 * HOUR_MS;
+const USAGE_WINDOW_MS = 24 * HOUR_MS;
 
 export interface AsNeededUsage {
   lastTakenAt: Instant | null;
