@@ -68,7 +68,7 @@ export function BackupScreen({ navigation }: RootScreenProps<'Backup'>): ReactEl
       <EmptyState
         illustration="allDone"
         title="Backup made"
-        text="Check that the file arrived where you sent it. It protects you only once it’s somewhere other than this phone."
+        text="Check that the file arrived somewhere other than this phone."
         secondaryAction={{ label: 'Share again', icon: Share, onPress: () => backup.mutate(backup.data) }}
       />,
       <Button label="Done" onPress={goBack} />,

@@ -50,7 +50,7 @@ export function RestoreScreen({ navigation }: RootScreenProps<'Restore'>): React
       currentCounts.people === 0 ||
       (await dialog.confirm({
         title: 'Replace your current data?',
-        message: `${describeContents(currentCounts)} will be replaced by the backup. This can’t be undone.`,
+        message: `${describeContents(currentCounts)} will be replaced. This can’t be undone.`,
         confirmLabel: 'Replace',
         isDestructive: true,
       }));

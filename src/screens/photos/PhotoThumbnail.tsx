@@ -9,7 +9,8 @@ import { useServices } from '../../services/ServicesContext';
 import { createStyles } from '../../theme/createStyles';
 import { RADIUS, SPACING } from '../../theme/layout';
 
-export const THUMBNAIL_SIZE = 104;
+/** Three fit in a row on a 360-point screen. */
+export const THUMBNAIL_SIZE = 100;
 
 interface PhotoThumbnailProps {
   photo: PhotoFile;

@@ -6,7 +6,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { StackScreen } from '../../components/Screen';
 
 const LOCKED_TEXT = 'Use your face, fingerprint or phone passcode. Reminders still arrive.';
-const FAILED_TEXT = 'That didn’t unlock it. Try again, or use your phone’s passcode.';
+const FAILED_TEXT = 'That didn’t unlock it. Try your phone’s passcode.';
 
 export function LockScreen({ hasFailed, onUnlock }: { hasFailed: boolean; onUnlock: () => void }): ReactElement {
   useEffect(() => {

@@ -22,7 +22,7 @@ const useStyles = createStyles(({ isLargeText }) => ({
   // The negative margin puts the mark on the line of the field's label, as in a text field.
   mark: {
     justifyContent: isLargeText ? 'flex-start' : 'flex-end',
-    marginBottom: isLargeText ? -SPACING.sm : -SPACING.xl,
+    marginBottom: isLargeText ? -SPACING.sm : -SPACING.lg,
     paddingTop: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     pointerEvents: 'none',
