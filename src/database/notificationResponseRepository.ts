@@ -8,19 +8,36 @@ function getResponseId({ identifier, deliveredAt, action }: NotificationResponse
   return `${identifier}/${deliveredAt}/${action}`;
 }
 
-/** Marks `response` as handled. Returns false when it already was, because the system can deliver it twice. */
-export async function claimResponse(sql: SqlExecutor, response: NotificationResponse, now: Instant): Promise<boolean> {
-  await sql.execute('DELETE FROM notification_response WHERE received_at < ?', [now - RETENTION_MS]);
-  const rows = await sql.execute(
-    `INSERT INTO notification_response (id, received_at) VALUES (?, ?)
-    ON CONFLICT DO UPDATE SET deferred_response = NULL WHERE deferred_response IS NOT NULL
-    RETURNING id`,
-    [getResponseId(response), now],
-  );
+/** The system can deliver a response twice. */
+export async function isResponseHandled(sql: SqlExecutor, response: NotificationResponse): Promise<boolean> {
+  const rows = await sql.execute('SELECT 1 FROM notification_response WHERE id = ? AND deferred_response IS NULL', [
+    getResponseId(response),
+  ]);
   return rows.length > 0;
 }
 
-export async function releaseResponse(sql: SqlExecutor, response: NotificationResponse): Promise<void> {
+/** Returns whether the user has responded to the notification `identifier` at or after `since`. */
+export async function hasResponseSince(sql: SqlExecutor, identifier: string, since: Instant): Promise<boolean> {
+  const rows = await sql.execute('SELECT 1 FROM notification_response WHERE received_at >= ? AND instr(id, ?) = 1', [
+    since,
+    `${identifier}/`,
+  ]);
+  return rows.length > 0;
+}
+
+export async function markResponseHandled(
+  sql: SqlExecutor,
+  response: NotificationResponse,
+  now: Instant,
+): Promise<void> {
+  await sql.execute('DELETE FROM notification_response WHERE received_at < ?', [now - RETENTION_MS]);
+  await sql.execute('INSERT OR REPLACE INTO notification_response (id, received_at) VALUES (?, ?)', [
+    getResponseId(response),
+    now,
+  ]);
+}
+
+export async function deleteResponse(sql: SqlExecutor, response: NotificationResponse): Promise<void> {
   await sql.execute('DELETE FROM notification_response WHERE id = ?', [getResponseId(response)]);
 }
 

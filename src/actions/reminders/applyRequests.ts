@@ -2,7 +2,7 @@ import type { NotificationRequest } from '../../domain/reminder/notificationRequ
 import { getNextFiring, getTriggerKey } from '../../domain/reminder/trigger';
 import type { CoreServices } from '../../services/services';
 
-function isSameRequest(first: NotificationRequest, second: NotificationRequest | undefined): boolean {
+export function isSameRequest(first: NotificationRequest, second: NotificationRequest | undefined): boolean {
   return (
     first.title === second?.title &&
     first.body === second.body &&

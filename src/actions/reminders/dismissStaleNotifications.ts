@@ -7,18 +7,16 @@ import type { DeliveredNotification, NotificationScheduler } from '../../service
 import type { ReminderData } from './readReminderData';
 
 /**
- * Removes delivered notifications that are no longer true or that show names which are now hidden. A reminder from
- * before yesterday goes too, so that nobody takes an old dose because of it; Today still lists that dose.
+ * Returns a function that tells whether a notification is no longer true or shows names which are now hidden. A
+ * reminder from before yesterday is stale too, so that nobody takes an old dose because of it.
  */
-export async function dismissStaleNotifications(
-  notifications: NotificationScheduler,
-  data: ReminderData,
-): Promise<void> {
+export function createStalenessCheck(data: ReminderData): (notification: DeliveredNotification) => boolean {
   const { settings, spentNotices, slotVersions, records, now } = data;
   const today = toCalendarDate(now);
-  const recentDoses = listDoses(slotVersions, records, { from: addDays(today, -1), to: addDays(today, 1) });
+  const yesterday = addDays(today, -1);
+  const recentDoses = listDoses(slotVersions, records, { from: yesterday, to: addDays(today, 1) });
 
-  function isStale(notification: DeliveredNotification): boolean {
+  return (notification) => {
     const payload = parsePayload(notification.payload);
     if (payload.kind === 'message') return notification.identifier === COVERAGE_IDENTIFIER;
     if (payload.hasNames && settings.areNamesHidden) return true;
@@ -27,10 +25,18 @@ export async function dismissStaleNotifications(
     }
     const date = getPayloadDate(payload, notification.deliveredAt);
     if (payload.kind === 'check') return listCheckedDoses(payload, date, recentDoses).length === 0;
-    return matchPayloadDoses(payload, date, recentDoses).current.length < payload.slots.length;
-  }
+    const { current } = matchPayloadDoses(payload, date, recentDoses);
+    if (!payload.shouldAskWhen) return current.length < payload.slots.length;
+    // "When was it taken?" names no dose and can be about any date, so its age counts from its delivery.
+    return date < yesterday ? toCalendarDate(notification.deliveredAt) < yesterday : current.length === 0;
+  };
+}
 
-  for (const { identifier } of (await notifications.listDelivered()).filter(isStale)) {
+export async function dismissStaleNotifications(
+  notifications: NotificationScheduler,
+  data: ReminderData,
+): Promise<void> {
+  for (const { identifier } of (await notifications.listDelivered()).filter(createStalenessCheck(data))) {
     await notifications.dismiss(identifier);
   }
 }

@@ -1,4 +1,3 @@
-import { claimResponse } from '../../database/notificationResponseRepository';
 import { createContent } from '../../domain/reminder/notificationContent';
 import type { NotificationContent } from '../../domain/reminder/notificationRequest';
 import { getPayloadDate, parsePayload, type Payload } from '../../domain/reminder/payload';
@@ -20,10 +19,8 @@ async function applyAndReply(
   services: CoreServices,
   response: NotificationResponse,
 ): Promise<NotificationContent | null> {
-  const { clock, database, device } = services;
-  if (device.isTimeZoneStale()) {
-    const isNew = await database.write((sql) => claimResponse(sql, response, clock.getNow()));
-    return isNew ? createContent('Your time zone changed', 'Nothing was saved yet. Open the app to continue.') : null;
+  if (services.device.isTimeZoneStale()) {
+    return createContent('Your time zone changed', 'Nothing was saved yet. Open the app to continue.');
   }
   const outcome = await handleResponse(services, response);
   if (outcome.kind === 'askWhen') {

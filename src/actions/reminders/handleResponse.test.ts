@@ -122,6 +122,24 @@ describe('Taken', () => {
     expect((await handleResponse(services, response)).kind).toBe('logged');
   });
 
+  it('can be pressed again after the process died before the log', async () => {
+    const response = await pressAt('2027-01-14T08:05', 'taken');
+    const { database } = services;
+    await new Promise((resolve) => {
+      const stallForever = () => new Promise(() => resolve());
+      const read = (operation) =>
+        database.read((sql) =>
+          operation({
+            execute: (text, values) => (/schedule_slot/.test(text) ? stallForever() : sql.execute(text, values)),
+          }),
+        );
+      void handleResponse({ ...services, database: { ...database, read } }, response);
+    });
+    services = restartServices(services);
+
+    expect((await handleResponse(services, response)).kind).toBe('logged');
+  });
+
   it.each(['', 'null', '{"version":2,"content":{"kind":"doses"}}'])('ignores the payload %p', async (payload) => {
     const response = { ...(await pressAt('2027-01-14T08:05', 'taken')), payload };
 
@@ -221,6 +239,45 @@ describe('with the Android app killed', () => {
 
     const [dose] = await getDoses(services, '2027-01-14');
     expect(focus).toEqual({ date: '2027-01-14', doseIds: [dose.id], shouldAskWhen: true });
+  });
+
+  it('keeps the question about a reminder from three days ago', async () => {
+    const response = await pressAt('2027-01-14T08:05', 'taken');
+    services.clock.setNow('2027-01-17T07:00');
+
+    await handleBackgroundResponse(services, response);
+
+    expect(listTitles()).toContain('When was it taken?');
+  });
+
+  it('keeps the question when one of its doses has changed', async () => {
+    await addMedication(services, personId, { name: 'Aspirin' });
+    const response = await pressAt('2027-01-14T23:00', 'taken');
+    await deleteMedication(services, medication.id);
+
+    await handleBackgroundResponse(services, response);
+
+    expect(listTitles()).toContain('When was it taken?');
+  });
+
+  it('removes the question when its dose is logged', async () => {
+    await handleBackgroundResponse(services, await pressAt('2027-01-14T23:00', 'taken'));
+
+    await logDoses(services, await getDoses(services, '2027-01-14'), { status: 'taken' });
+    await syncReminders(services);
+
+    expect(listTitles()).toEqual([]);
+  });
+
+  it('logs when Taken is pressed again after the time zone is no longer stale', async () => {
+    const response = await pressAt('2027-01-14T08:05', 'taken');
+    services.responses.isTimeZoneStale = true;
+    await handleBackgroundResponse(services, response);
+    services.responses.isTimeZoneStale = false;
+
+    await handleBackgroundResponse(services, response);
+
+    expect(await listStatuses()).toEqual(['taken']);
   });
 
   it('says that a failed write saved nothing', async () => {

@@ -1,4 +1,4 @@
-import { claimResponse, releaseResponse } from '../../database/notificationResponseRepository';
+import { deleteResponse, isResponseHandled, markResponseHandled } from '../../database/notificationResponseRepository';
 import { readDisplayedToday, readDoses } from '../../database/readDoses';
 import { getSettings } from '../../database/settingsRepository';
 import { writeSnoozes } from '../../database/snoozeRepository';
@@ -17,6 +17,7 @@ import { getDisplayDate } from '../../domain/time/period';
 import type { NotificationResponse } from '../../services/notificationScheduler';
 import type { CoreServices } from '../../services/services';
 import { logDoses, type DoseChange } from '../doseActions';
+import { getReminderState } from './reminderState';
 
 const ASK_WHEN_AFTER_MS = 12 * HOUR_MS;
 
@@ -91,18 +92,27 @@ async function applyResponse(services: CoreServices, response: NotificationRespo
   return { ...outcome, focus: createFocus(match.current, outcome.kind === 'askWhen' || payload.shouldAskWhen) };
 }
 
+async function applyNewResponse(services: CoreServices, response: NotificationResponse): Promise<ResponseOutcome> {
+  const { clock, database, notifications } = services;
+  if (await database.read((sql) => isResponseHandled(sql, response))) return { kind: 'ignored' };
+  const outcome = await applyResponse(services, response).catch(async (error: unknown) => {
+    // The user is told of the failure, so a deferred response must not be applied at a later start.
+    await database.write((sql) => deleteResponse(sql, response));
+    throw error;
+  });
+  // The mark comes last, so that a button still works when the process dies before its write. Android leaves a
+  // notification on screen after a button press. A failure of either call must not hide the committed outcome.
+  await Promise.allSettled([
+    database.write((sql) => markResponseHandled(sql, response, clock.getNow())),
+    notifications.dismiss(response.identifier),
+  ]);
+  return outcome;
+}
+
 /**
  * Applies a tap or button press once, after checking the notification against the database. A response that was already
  * handled is `ignored`. The caller syncs afterward, and must not call it while the time zone is stale.
  */
-export async function handleResponse(services: CoreServices, response: NotificationResponse): Promise<ResponseOutcome> {
-  const { clock, database, notifications } = services;
-  if (!(await database.write((sql) => claimResponse(sql, response, clock.getNow())))) return { kind: 'ignored' };
-  const outcome = await applyResponse(services, response).catch(async (error: unknown) => {
-    await database.write((sql) => releaseResponse(sql, response));
-    throw error;
-  });
-  // Android leaves a notification on screen after a button press. A failure here must not hide the committed outcome.
-  await notifications.dismiss(response.identifier).catch(() => undefined);
-  return outcome;
+export function handleResponse(services: CoreServices, response: NotificationResponse): Promise<ResponseOutcome> {
+  return getReminderState(services.database).responseMutex.runExclusive(() => applyNewResponse(services, response));
 }

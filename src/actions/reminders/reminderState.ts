@@ -12,9 +12,10 @@ export interface ReminderStatus {
   error: Error | null;
 }
 
-/** What the syncs of one process share. */
+/** What the syncs and responses of one process share. */
 export interface ReminderState {
-  mutex: Mutex;
+  syncMutex: Mutex;
+  responseMutex: Mutex;
   /** A sync that has not started, which later callers join. */
   queuedSync: Promise<ReminderStatus> | null;
   /** The time zone and permissions under which every alarm was last registered, or null when they must be again. */
@@ -31,7 +32,8 @@ const states = new WeakMap<Database, ReminderState>();
 /** A process has one `Database`, which the screens and the Android task share, so the state is kept by it. */
 export function getReminderState(database: Database): ReminderState {
   const state = states.get(database) ?? {
-    mutex: new Mutex(),
+    syncMutex: new Mutex(),
+    responseMutex: new Mutex(),
     queuedSync: null,
     registrationKey: null,
     testReminderAt: null,

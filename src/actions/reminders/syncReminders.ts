@@ -8,6 +8,7 @@ import { applyRequests } from './applyRequests';
 import { dismissStaleNotifications } from './dismissStaleNotifications';
 import { readReminderData, type ReminderData } from './readReminderData';
 import { getReminderState, type ReminderState, type ReminderStatus } from './reminderState';
+import { resolveLateRequests } from './resolveLateRequests';
 
 const TEST_REMINDER_DELAY_MS = 5000;
 
@@ -48,6 +49,7 @@ async function planAndApply(
   const registrationKey = JSON.stringify([clock.getTimeZone(), permissions]);
   const shouldRegisterAll = notifications.platform === 'android' && registrationKey !== state.registrationKey;
   state.registrationKey = registrationKey;
+  if (!permissions.canScheduleExactAlarms) await resolveLateRequests(services, data, plan.requests, shouldRegisterAll);
   const errors = await applyRequests(services, plan.requests, shouldRegisterAll);
 
   const isDeliverable = permissions.notifications === 'granted' && !permissions.isChannelBlocked;
@@ -79,7 +81,7 @@ async function runSync(services: CoreServices, state: ReminderState, createPlan:
  */
 export function syncReminders(services: CoreServices, createPlan = planReminders): Promise<ReminderStatus> {
   const state = getReminderState(services.database);
-  state.queuedSync ??= state.mutex.runExclusive(async () => {
+  state.queuedSync ??= state.syncMutex.runExclusive(async () => {
     state.queuedSync = null;
     await runSync(services, state, createPlan);
     return state.status;

@@ -67,7 +67,11 @@ export function getPlanRange(snoozes: readonly Snooze[], now: Instant): DateRang
   return { from, to: getHorizonEnd(now) };
 }
 
-function getEnabledMedicationIds({ people, medications, settings }: PlanInput): Set<string> {
+export function getEnabledMedicationIds({
+  people,
+  medications,
+  settings,
+}: Pick<PlanInput, 'people' | 'medications' | 'settings'>): Set<string> {
   const personIds = new Set(people.filter((person) => person.areRemindersOn).map(({ id }) => id));
   const enabledMedications = medications.filter(
     ({ areRemindersOn, personId }) => settings.areRemindersOn && areRemindersOn && personIds.has(personId),
