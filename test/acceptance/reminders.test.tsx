@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { logDoses } from '../../src/actions/doseActions';
+import { updateSettings } from '../../src/actions/updateSettings';
 import { getDoseStatus } from '../../src/domain/dose/dose';
 import { addMedication, editMedication, getDoses } from '../builders';
 import { collectDeliveries, createReminderServices, listDoseTimes, respondToOldest } from '../reminders';
@@ -82,6 +83,33 @@ describe('acceptance check 7: permission denied', () => {
     await app.runEvent(() => services.setForeground(true));
 
     expect(screen.queryByText('Notifications are off')).toBeNull();
+  });
+});
+
+describe('Taken on the notification while the app is locked', () => {
+  beforeEach(async () => {
+    await setUp();
+    await updateSettings(services, { isAppLockOn: true });
+    services.responses.authenticationResult = 'canceled';
+    app = await renderApp(services);
+    await app.setNow('2027-01-14T08:05');
+    await respond('taken');
+  });
+
+  it('logs the dose', async () => {
+    expect(await listStatuses()).toEqual(['taken']);
+  });
+
+  it('shows no toast, which a screen reader would announce', () => {
+    expect(screen.queryByText('Lisinopril logged as taken', { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('shows the toast after the unlock', async () => {
+    services.responses.authenticationResult = 'success';
+
+    await press('Unlock');
+
+    expect(await screen.findByText('Lisinopril logged as taken')).toBeOnTheScreen();
   });
 });
 

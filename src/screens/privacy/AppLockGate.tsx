@@ -3,6 +3,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { useSettings } from '../../queries/useSettings';
 import { ServicesContext, useServices } from '../../services/ServicesContext';
 import { createAppLock } from './appLock';
+import { IsLockedContext } from './IsLockedContext';
 import { LockScreen } from './LockScreen';
 
 /** Covers `children` while the app is locked. They stay mounted, so that a form keeps what was typed. */
@@ -27,7 +28,9 @@ export function AppLockGate({ children }: { children: ReactNode }): ReactElement
   return (
     <View style={styles.fill}>
       <View aria-hidden={isLocked} collapsable={false} style={[styles.fill, isLocked && styles.hidden]}>
-        <ServicesContext value={appLock.services}>{children}</ServicesContext>
+        <ServicesContext value={appLock.services}>
+          <IsLockedContext value={isLocked}>{children}</IsLockedContext>
+        </ServicesContext>
       </View>
       {isLocked && (
         <View style={StyleSheet.absoluteFill}>

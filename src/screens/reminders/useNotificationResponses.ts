@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { use, useEffect, useEffectEvent, useRef } from 'react';
 import { undoDoseChanges } from '../../actions/doseActions';
 import { describeShortfall, RESPONSE_FAILURE_MESSAGE } from '../../actions/reminders/describeOutcome';
 import { handleBackgroundResponse } from '../../actions/reminders/handleBackgroundResponse';
@@ -9,6 +9,7 @@ import { useToast } from '../../components/ToastProvider';
 import { formatCount } from '../../domain/text/phrases';
 import type { NotificationResponse } from '../../services/notificationScheduler';
 import { useServices } from '../../services/ServicesContext';
+import { IsLockedContext } from '../privacy/IsLockedContext';
 
 function describeOutcome(outcome: ResponseOutcome): string | null {
   const shortfall = describeShortfall(outcome);
@@ -25,6 +26,8 @@ export function useNotificationResponses(): void {
   const services = useServices();
   const navigation = useNavigation();
   const toast = useToast();
+  const isLocked = use(IsLockedContext);
+  const deferredFeedback = useRef<(() => void)[]>([]);
 
   function showOutcome(outcome: ResponseOutcome): void {
     if (outcome.kind === 'supply') {
@@ -46,14 +49,24 @@ export function useNotificationResponses(): void {
     }
   }
 
-  const showFailure = useEffectEvent(() => toast.show({ message: RESPONSE_FAILURE_MESSAGE }));
+  // Behind the lock screen, a toast would expire unseen, and a screen reader would announce its medication name.
+  const showWhenUnlocked = useEffectEvent((showFeedback: () => void) => {
+    if (isLocked) deferredFeedback.current.push(showFeedback);
+    else showFeedback();
+  });
+  useEffect(() => {
+    if (!isLocked) for (const showFeedback of deferredFeedback.current.splice(0)) showFeedback();
+  }, [isLocked]);
+
+  const showFailure = useEffectEvent(() => showWhenUnlocked(() => toast.show({ message: RESPONSE_FAILURE_MESSAGE })));
 
   const respond = useEffectEvent(async (response: NotificationResponse, isForeground: boolean): Promise<void> => {
     // An Android button does not open the app, so a toast would go unseen.
     const isUnseen = !isForeground && services.notifications.platform === 'android' && response.action !== 'open';
-    if (isUnseen) await handleBackgroundResponse(services, response);
-    else if (services.device.isTimeZoneStale()) await reloadForTimeZone(services, response);
-    else showOutcome(await handleResponse(services, response));
+    if (isUnseen) return handleBackgroundResponse(services, response);
+    if (services.device.isTimeZoneStale()) return reloadForTimeZone(services, response);
+    const outcome = await handleResponse(services, response);
+    showWhenUnlocked(() => showOutcome(outcome));
   });
 
   useEffect(() => {
