@@ -1,11 +1,7 @@
-import type { Page } from '@playwright/test';
+import { showText } from '../pageActions';
 import type { ScreenState } from '../screenState';
 
 type Parameters = ScreenState['parameters'];
-
-async function showText(page: Page, text: string | RegExp): Promise<void> {
-  await page.getByText(text).filter({ visible: true }).first().scrollIntoViewIfNeeded();
-}
 
 function defineBannerState(name: string, parameters: Parameters, text: string): ScreenState {
   return { name, parameters: { sample: 'reference', ...parameters }, prepare: (page) => showText(page, text) };
