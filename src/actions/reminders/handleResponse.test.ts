@@ -43,6 +43,16 @@ describe('Taken', () => {
     expect(await listStatuses()).toEqual(['taken', 'taken']);
   });
 
+  it('leaves the other notification of a person whose doses are split over two', async () => {
+    await addMedication(services, personId, { name: 'Aspirin', schedule: { end: { kind: 'doses', doseCount: 3 } } });
+
+    await handleBackgroundResponse(services, await pressAt('2027-01-14T08:05', 'taken'));
+
+    const pendingDoses = (await getDoses(services, '2027-01-14')).filter((dose) => getDoseStatus(dose) === 'pending');
+    expect(pendingDoses).toHaveLength(1);
+    expect(listTitles()).toEqual([`Time for ${pendingDoses[0].name} — Mom`]);
+  });
+
   it('does not log a dose that was added after the notification', async () => {
     const response = await pressAt('2027-01-14T08:05', 'taken');
     await addMedication(services, personId, { name: 'Aspirin' });
