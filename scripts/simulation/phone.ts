@@ -27,6 +27,7 @@ function createHeadlessDevice(): Device {
     getLocale: () => ({ regionCode: 'US', uses24HourClock: false, firstWeekday: 0 }),
     isTimeZoneStale: () => false,
     subscribeToForeground: () => doNothing,
+    moveScreenReaderFocus: () => undefined,
     playHaptic: doNothing,
     hideSplashScreen: doNothing,
     openAppSettings: resolve,
