@@ -13,7 +13,7 @@ const PHARMACY_LABEL: PrintedLine[] = [
   { text: 'MAPLE STREET PHARMACY', fontSize: 54, isBold: true },
   { text: '120 Maple Street, Springfield   (555) 555-0142', fontSize: 38 },
   { text: 'Rx# 6042817   Date filled: 01/04/2027', fontSize: 42 },
-  { text: 'MARGARET EXAMPLE', fontSize: 48, isBold: true },
+  { text: 'SAMPLE PATIENT', fontSize: 48, isBold: true },
   { text: 'ATORVASTATIN 20 MG TABLET', fontSize: 76, isBold: true },
   { text: 'TAKE 1 TABLET BY MOUTH EVERY EVENING', fontSize: 54 },
   { text: 'Qty: 30   Refills: 2', fontSize: 42 },

@@ -38,7 +38,13 @@ export const TODAY_STATES: ScreenState[] = [
   defineFlow('today-calendar', (page) => click(page, 'button', 'Choose a day'), 'Done'),
   defineFlow('today-look-ahead', (page) => clickInList(page, /^Next 7 days/), /^A look ahead/),
   defineFlow('today-early-confirmation', (page) => clickInList(page, /^Taken: Warfarin/), 'Log this dose early?'),
-  defineFlow('today-as-needed', async (page) => void (await scrollToButton(page, /^Log a dose/)), 'Log a dose'),
+  defineFlow(
+    'today-as-needed',
+    async (page) => {
+      await scrollToButton(page, /^Log a dose/);
+    },
+    'Log a dose',
+  ),
   defineFlow(
     'today-ask-when',
     async (page) => {

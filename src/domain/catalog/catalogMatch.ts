@@ -23,6 +23,8 @@ export interface CatalogEntry {
 export interface CatalogMatch extends CatalogEntry {
   /** True when the name matches only after a spelling correction, so it must be presented as a suggestion. */
   isCorrection: boolean;
+  /** The other name that the search matched, which explains the result. Absent when it matched the entry's own. */
+  matchedAlias?: string;
 }
 
 /** Synchronous access to the loaded catalog. */

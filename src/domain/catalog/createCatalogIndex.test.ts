@@ -46,6 +46,15 @@ describe('search', () => {
     expect(index.search(query)[0]).toMatchObject({ name, isCorrection: true });
   });
 
+  it('names the alias through which another drug was found', () => {
+    const aliases = index.search('tylenol').map(({ name, matchedAlias }) => [name, matchedAlias]);
+
+    expect(aliases.slice(0, 2)).toEqual([
+      ['Tylenol', undefined],
+      ['Acetaminophen / codeine', 'Tylenol 3'],
+    ]);
+  });
+
   it.each(['multivitamin', 'prenatal vitamins', 'probiotics', 'birth control', 'water pill'])(
     'suggests no other drug for "%s", which RxNorm lacks',
     (query) => {

@@ -75,7 +75,8 @@ export function createCatalogIndex(asset: unknown): CatalogIndex {
       if (matchesById.size === MAX_RESULT_COUNT) break;
       const entry = toEntry(term);
       if (!entry || matchesById.has(entry.catalogId)) continue;
-      matchesById.set(entry.catalogId, { ...entry, isCorrection: !directTerms.includes(term) });
+      const matchedAlias = table.records[term]?.aliases?.find((alias) => alias === table.texts[term]);
+      matchesById.set(entry.catalogId, { ...entry, isCorrection: !directTerms.includes(term), matchedAlias });
     }
     return [...matchesById.values()];
   }

@@ -7,14 +7,14 @@ import { Chip } from '../../components/Chip';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
-import type { CatalogEntry } from '../../domain/catalog/catalogMatch';
+import type { CatalogMatch } from '../../domain/catalog/catalogMatch';
 import { formatStrength } from '../../domain/medication/quantity';
 import { SPACING } from '../../theme/layout';
 import { useTheme } from '../../theme/theme';
 import { createCatalogChoice, describeEntry, groupProducts, type CatalogChoice } from './catalogChoice';
 
 interface CatalogResultRowProps {
-  entry: CatalogEntry;
+  entry: CatalogMatch;
   isExpanded: boolean;
   onToggle: () => void;
   onChoose: (choice: CatalogChoice) => void;

@@ -1,4 +1,4 @@
-import type { CatalogEntry, CatalogProduct } from '../../domain/catalog/catalogMatch';
+import type { CatalogEntry, CatalogMatch, CatalogProduct } from '../../domain/catalog/catalogMatch';
 import { FORM_LABELS, ROUTE_LABELS } from '../../domain/medication/forms';
 import type { MedicationDetails } from '../../domain/medication/medication';
 
@@ -15,8 +15,9 @@ export function createCatalogChoice({ name, catalogId }: CatalogEntry, product?:
   return { name, catalogId, ...product };
 }
 
-export function describeEntry({ kind, ingredientName, catalogId }: CatalogEntry): string {
+export function describeEntry({ kind, ingredientName, catalogId, matchedAlias }: CatalogMatch): string {
   const identifier = `RxNorm ${catalogId}`;
+  if (matchedAlias !== undefined) return `Found as “${matchedAlias}” · ${identifier}`;
   if (ingredientName === null) return `${kind === 'combination' ? 'Combination' : 'Generic'} · ${identifier}`;
   return `${kind === 'brand' ? `Brand of ${ingredientName.toLowerCase()}` : ingredientName} · ${identifier}`;
 }
