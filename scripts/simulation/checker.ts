@@ -1,5 +1,5 @@
 import type { PresentedNotification } from '../../dev/standIns/notificationSystemState';
-import { groupBy } from '../../src/domain/reminder/collections';
+import { groupBy } from '../../src/domain/collections';
 import type { NotificationContent } from '../../src/domain/reminder/notificationRequest';
 import { countNamedPlanRequests } from './namedPlanSize';
 import { formatDueTime, isFollowUp, readNotification, type ReminderKind } from './readNotification';

@@ -1,4 +1,4 @@
-import { groupBy } from '../../src/domain/reminder/collections';
+import { groupBy } from '../../src/domain/collections';
 import type { Reference, ReferenceDose } from './reference';
 import { toInstant, toLocalReading } from './regimen';
 

@@ -5,7 +5,7 @@ import type { CollectionName } from '../../domain/backup/entrySchemas';
 import { checkLimit } from '../../domain/backup/limits';
 import { locateFiles } from '../../domain/backup/locateFiles';
 import { parseManifest } from '../../domain/backup/parseEntries';
-import { sumBy } from '../../domain/reminder/collections';
+import { sumBy } from '../../domain/collections';
 import type { PickedFile } from '../../services/fileExchange';
 import type { AdvanceProgress } from './progress';
 import { readZipDirectory } from './zipDirectory';

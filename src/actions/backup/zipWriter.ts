@@ -1,6 +1,6 @@
 import { Zip, ZipDeflate } from 'fflate';
 import { checkLimit } from '../../domain/backup/limits';
-import { sumBy } from '../../domain/reminder/collections';
+import { sumBy } from '../../domain/collections';
 import type { Instant } from '../../domain/time/instant';
 import type { FileWriter } from '../../services/fileStore';
 

@@ -1,4 +1,4 @@
-import { sumBy } from '../reminder/collections';
+import { sumBy } from '../collections';
 import { BackupError } from './backupErrors';
 import type { EntryCounts } from './backupFormat';
 

@@ -1,6 +1,6 @@
 import type { ClockTime } from '../time/clockTime';
 import { EVERY_DAY, hasWeekday, listWeekdays, type WeekdayMask } from '../time/weekdays';
-import { groupBy } from './collections';
+import { groupBy } from '../collections';
 import { countReminders, type DoseReminder, type ReminderGroup } from './groupReminders';
 
 /** A group is named in full when it needs at most this many requests for each firing in the coming week. */

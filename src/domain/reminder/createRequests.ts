@@ -1,6 +1,6 @@
 import type { Instant } from '../time/instant';
 import type { CheckReminder } from './allocateRequests';
-import { groupBy, type NonEmptyArray } from './collections';
+import { groupBy, type NonEmptyArray } from '../collections';
 import type { LaterReminder } from './followUps';
 import type { DoseReminder } from './groupReminders';
 import {

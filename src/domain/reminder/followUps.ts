@@ -1,6 +1,6 @@
 import type { Dose, DoseReference } from '../dose/dose';
 import { HOUR_MS, MINUTE_MS, type Instant } from '../time/instant';
-import { groupBy, type NonEmptyArray } from './collections';
+import { groupBy, type NonEmptyArray } from '../collections';
 
 const FOLLOW_UP_HORIZON_MS = 7 * 24 * HOUR_MS;
 

@@ -2,7 +2,7 @@ import type { Dose } from '../dose/dose';
 import type { ClockTime } from '../time/clockTime';
 import { HOUR_MS, type Instant } from '../time/instant';
 import { createWeekdayMask, hasWeekday, type WeekdayMask } from '../time/weekdays';
-import { groupBy, sumBy, type NonEmptyArray } from './collections';
+import { groupBy, sumBy, type NonEmptyArray } from '../collections';
 import type { Frequency, UpcomingDose } from './repeats';
 
 const WEEK_MS = 7 * 24 * HOUR_MS;

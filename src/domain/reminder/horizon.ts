@@ -5,7 +5,7 @@ import type { SlotVersion } from '../schedule/slotVersion';
 import { fromEpochDay, getEpochDayWeekday, toEpochDay, type CalendarDate } from '../time/calendarDate';
 import type { Instant } from '../time/instant';
 import { EVERY_DAY, hasWeekday, type WeekdayMask } from '../time/weekdays';
-import { groupBy } from './collections';
+import { groupBy } from '../collections';
 import type { Repeats } from './repeats';
 
 /** A weekday that is not skipped has a dose in one of two consecutive weeks, or never. */

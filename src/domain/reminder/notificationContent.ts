@@ -3,7 +3,7 @@ import { formatMedicationTitle, formatQuantity } from '../medication/quantity';
 import { formatCount, joinWithAnd } from '../text/phrases';
 import type { ClockTime } from '../time/clockTime';
 import type { DateFormatter } from '../time/dateFormatter';
-import type { NonEmptyArray } from './collections';
+import type { NonEmptyArray } from '../collections';
 import type { NotificationContent } from './notificationRequest';
 import { getDoseFingerprint, serializePayload, type Payload } from './payload';
 import type { Shortage } from './supplyNotices';

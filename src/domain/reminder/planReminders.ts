@@ -9,7 +9,7 @@ import type { ClockTime } from '../time/clockTime';
 import type { DateFormatter } from '../time/dateFormatter';
 import { toCalendarDate, type Instant } from '../time/instant';
 import { allocateRequests, type Allocation } from './allocateRequests';
-import { groupBy } from './collections';
+import { groupBy } from '../collections';
 import {
   createCheckRequest,
   createCoverageRequest,

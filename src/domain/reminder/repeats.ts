@@ -3,7 +3,7 @@ import type { Recurrence, SlotVersion } from '../schedule/slotVersion';
 import { addDays, getWeekday, listDates, type CalendarDate } from '../time/calendarDate';
 import { toCalendarDate, toInstant, type Instant } from '../time/instant';
 import { createWeekdayMask, EVERY_DAY, hasWeekday, listWeekdays, type WeekdayMask } from '../time/weekdays';
-import { groupBy } from './collections';
+import { groupBy } from '../collections';
 
 const HORIZON_WEEK_COUNT = 5;
 

@@ -1,5 +1,5 @@
 import type { Medication } from '../medication/medication';
-import { groupBy, type NonEmptyArray } from '../reminder/collections';
+import { groupBy, type NonEmptyArray } from '../collections';
 import { describeSchedule } from '../schedule/describeSchedule';
 import type { Pattern, Slot } from '../schedule/schedule';
 import type { Recurrence, SlotVersion } from '../schedule/slotVersion';

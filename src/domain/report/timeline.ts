@@ -1,4 +1,4 @@
-import { groupBy } from '../reminder/collections';
+import { groupBy } from '../collections';
 import {
   countDaysBetween,
   getTrailingRange,

@@ -1,5 +1,5 @@
 import { formatMedicationTitle } from '../../medication/quantity';
-import { groupBy, sumBy } from '../../reminder/collections';
+import { groupBy, sumBy } from '../../collections';
 import {
   ADHERENCE_DEFINITION,
   countOutcomes,

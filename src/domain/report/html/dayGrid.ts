@@ -1,4 +1,4 @@
-import { groupBy, type NonEmptyArray } from '../../reminder/collections';
+import { groupBy, type NonEmptyArray } from '../../collections';
 import { getWeekday, listDates, type CalendarDate, type DateRange } from '../../time/calendarDate';
 import type { DateFormatter } from '../../time/dateFormatter';
 import { getWeekdayName } from '../../time/weekdays';

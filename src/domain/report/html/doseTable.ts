@@ -2,7 +2,7 @@ import type { Dose } from '../../dose/dose';
 import { getTakenDateTime } from '../../dose/doseRecord';
 import { DOSE_STATE_LABELS } from '../../dose/doseState';
 import { formatQuantity } from '../../medication/quantity';
-import { groupBy, sumBy } from '../../reminder/collections';
+import { groupBy, sumBy } from '../../collections';
 import { getWeekday } from '../../time/calendarDate';
 import type { DateFormatter } from '../../time/dateFormatter';
 import { getShortWeekdayName } from '../../time/weekdays';

@@ -1,4 +1,4 @@
-import { sumBy } from '../../reminder/collections';
+import { sumBy } from '../../collections';
 import { markup, type Markup } from './markup';
 
 export interface Column {
