@@ -1,4 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import { choosePickerValue as confirmPickerValue } from '../../../scripts/screenshots/pageActions';
 
 interface SlotEntry {
   /** `HH:mm`. */
@@ -47,8 +48,7 @@ export async function chooseOption(page: Page, label: string, option: string): P
 /** Sets the time (`HH:mm`) or date (`YYYY-MM-DD`) of the field with this label. */
 export async function choosePickerValue(page: Page, label: string, value: string): Promise<void> {
   await getControl(page, new RegExp(`^${label},`)).click();
-  await page.locator('.system-picker').fill(value);
-  await getControl(page, 'Done').click();
+  await confirmPickerValue(page, value);
 }
 
 export async function chooseScheduleKind(page: Page, kind: string): Promise<void> {
