@@ -3,7 +3,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../theme/layout';
 import { useTheme } from '../theme/theme';
-import type { ChoiceProps } from './choice';
 import { useControlFill } from './ContainerContext';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -56,22 +55,6 @@ export function Chip({
   );
 }
 
-export function ChipGroup<Value>({ label, options, value, onChange }: ChoiceProps<Value>): ReactElement {
-  return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
-      {options.map((option) => (
-        <Chip
-          key={option.label}
-          role="radio"
-          label={option.label}
-          isSelected={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
-      ))}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   target: { maxWidth: '100%', paddingVertical: SPACING.xs },
   chip: {
@@ -86,5 +69,4 @@ const styles = StyleSheet.create({
   },
   chipWithLeading: { paddingLeft: 7, paddingRight: 14 },
   label: { flexShrink: 1 },
-  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
 });

@@ -1,19 +1,10 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { DoseFocus } from '../actions/reminders/handleResponse';
 import type { DoseReference } from '../domain/dose/dose';
 import type { Photo } from '../domain/medication/photo';
 import type { MedicationPrefill } from '../domain/medication/prefill';
 import type { ReportRequest } from '../domain/report/reportRequest';
-import type { CalendarDate } from '../domain/time/calendarDate';
-
-/** The doses that a notification named. */
-export interface DoseFocus {
-  /** The displayed day of the doses. */
-  date: CalendarDate;
-  doseIds: string[];
-  /** Asks when the doses were taken, and logs them. */
-  shouldAskWhen?: boolean;
-}
 
 /* eslint-disable @typescript-eslint/no-namespace -- React Navigation types its root through a global namespace. */
 

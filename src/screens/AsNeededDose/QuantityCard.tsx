@@ -3,7 +3,7 @@ import { ListGroup } from '../../components/Card';
 import { parseQuantity, type QuantityResult } from '../../domain/medication/parseQuantity';
 import type { DoseUnit } from '../../domain/medication/quantity';
 import { doseQuantitySchema } from '../../domain/validation';
-import { ControlRow, QuantityStepper } from '../MedicationEdit/schedule/steppers';
+import { ControlRow, QuantityStepper } from '../forms/steppers';
 
 interface QuantityCardProps {
   text: string;

@@ -14,7 +14,7 @@ export type ScanProblem = ReadingProblem | 'photoError';
 /** The progress of "Add another photo". */
 export type AdditionStatus = 'idle' | 'pending' | 'failed';
 
-export type ScanState =
+type ScanState =
   | { step: 'start'; openSource: PhotoSource | null }
   | { step: 'recognizing'; photos: ScanPhoto[] }
   | { step: 'problem'; problem: ScanProblem }

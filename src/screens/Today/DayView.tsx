@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { DoseFocus } from '../../actions/reminders/handleResponse';
 import { ErrorState } from '../../components/ErrorState';
 import { LoadingState } from '../../components/LoadingState';
 import { DatePickerSheet } from '../../components/PickerSheet';
@@ -11,7 +12,6 @@ import { EDITABLE_DAY_COUNT, isEditableDay, PREVIEW_DAY_COUNT } from '../../doma
 import { isOutstanding, type Dose } from '../../domain/dose/dose';
 import type { Person } from '../../domain/person/person';
 import { addDays, listDates, type CalendarDate } from '../../domain/time/calendarDate';
-import type { DoseFocus } from '../../navigation/routes';
 import { useNow } from '../../queries/useNow';
 import { useSettings } from '../../queries/useSettings';
 import { useWeekDoses } from '../../queries/useWeekDoses';

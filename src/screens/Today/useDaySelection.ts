@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useState } from 'react';
+import type { DoseFocus } from '../../actions/reminders/handleResponse';
 import {
   addDays,
   countDaysBetween,
@@ -6,7 +7,6 @@ import {
   type CalendarDate,
   type DateRange,
 } from '../../domain/time/calendarDate';
-import type { DoseFocus } from '../../navigation/routes';
 import { useServices } from '../../services/ServicesContext';
 
 interface Selection {

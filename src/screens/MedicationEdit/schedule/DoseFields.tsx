@@ -6,7 +6,7 @@ import { TextField } from '../../../components/TextField';
 import type { ScheduleValues } from '../../../domain/editor/editorValues';
 import { DOSE_UNITS, getUnitLabel } from '../../../domain/medication/quantity';
 import type { ScheduleProps } from './scheduleProps';
-import { ControlRow, QuantityStepper } from './steppers';
+import { ControlRow, QuantityStepper } from '../../forms/steppers';
 
 const UNIT_OPTIONS = DOSE_UNITS.map((unit) => ({ value: unit, label: getUnitLabel(unit, 2) }));
 const QUANTITY_LABEL = 'Each dose';

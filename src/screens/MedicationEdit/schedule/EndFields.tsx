@@ -7,7 +7,7 @@ import type { ScheduleValues } from '../../../domain/editor/editorValues';
 import { getEndKind } from '../../../domain/editor/scheduleStart';
 import { useEditorSession } from '../editorSession';
 import type { ScheduleProps } from './scheduleProps';
-import { CountRow } from './steppers';
+import { CountRow } from '../../forms/steppers';
 
 const END_OPTIONS = [
   { value: 'none', label: 'No end date' },

@@ -5,7 +5,7 @@ import { SegmentedControl } from '../../../components/SegmentedControl';
 import type { PatternValues } from '../../../domain/editor/editorValues';
 import { SPACING } from '../../../theme/layout';
 import type { ScheduleProps } from './scheduleProps';
-import { CountRow } from './steppers';
+import { CountRow } from '../../forms/steppers';
 
 const INTERVAL_UNITS = [
   { value: 'day', label: 'Days' },

@@ -11,7 +11,7 @@ import { SPACING } from '../../../theme/layout';
 import { useTheme } from '../../../theme/theme';
 import type { ScheduleProps } from './scheduleProps';
 import { SlotTime } from './SlotTime';
-import { QuantityStepper } from './steppers';
+import { QuantityStepper } from '../../forms/steppers';
 import { WeekdayPicker } from './WeekdayPicker';
 
 interface SlotCardProps extends ScheduleProps {

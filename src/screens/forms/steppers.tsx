@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { FieldError } from '../../../components/FieldError';
-import { Stepper } from '../../../components/Stepper';
-import { Text } from '../../../components/Text';
-import { getTypedUnitLabel, parseCount, stepCountText, stepQuantityText } from '../../../domain/editor/numberText';
-import type { DoseUnit } from '../../../domain/medication/quantity';
-import { SPACING } from '../../../theme/layout';
+import { FieldError } from '../../components/FieldError';
+import { Stepper } from '../../components/Stepper';
+import { Text } from '../../components/Text';
+import { getTypedUnitLabel, parseCount, stepCountText, stepQuantityText } from '../../domain/editor/numberText';
+import type { DoseUnit } from '../../domain/medication/quantity';
+import { SPACING } from '../../theme/layout';
 
 interface NumberProps {
   label: string;
