@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const ES_MODULE_PACKAGES = [
   'react-native',
   '@react-native',
@@ -29,6 +31,9 @@ function createPhoneProject(platform) {
 module.exports = {
   // The first screen test of a run transforms React Native, which takes up to a minute on two cores.
   testTimeout: 120_000,
+  // On two cores the default is a single process, which would keep every suite's copy of React Native in memory.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
+  workerIdleMemoryLimit: '2GB',
   projects: [
     {
       ...COMMON_OPTIONS,
