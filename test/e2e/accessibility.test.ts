@@ -12,9 +12,14 @@ async function listAxeViolations(page) {
   return page.evaluate(async () => {
     const context = { include: ['#root'], exclude: ['.preview-ui'] };
     const { violations } = await window.axe.run(context, { iframes: false, resultTypes: ['violations'] });
-    // axe leaves text above the page out of a control's visible label, so the remainder no longer matches its name.
-    const isScrolledPast = (id, { target }) =>
-      id === 'label-content-name-mismatch' && document.querySelector(target[0]).getBoundingClientRect().top < 0;
+    // axe leaves text that has scrolled out of view out of a control's label, so the rest no longer matches its name.
+    function isScrolledPast(id, { target }) {
+      if (id !== 'label-content-name-mismatch') return false;
+      const control = document.querySelector(target[0]);
+      let scroller = control;
+      while (scroller !== null && scroller.scrollTop === 0) scroller = scroller.parentElement;
+      return scroller !== null && control.getBoundingClientRect().top < scroller.getBoundingClientRect().top;
+    }
     return violations.flatMap(({ id, nodes }) =>
       nodes
         .filter((node) => !isScrolledPast(id, node))
