@@ -71,7 +71,7 @@ export function WeekStrip({ days, selectedDate, today, onSelect }: WeekStripProp
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, colorScheme }) => ({
   strip: { flexDirection: 'row' },
   day: {
     flex: 1,
@@ -82,5 +82,8 @@ const useStyles = createStyles(({ colors }) => ({
     paddingBottom: 6,
     borderRadius: RADIUS.round,
   },
-  selectedDay: { backgroundColor: colors.surface, boxShadow: SHADOWS.card },
+  selectedDay: {
+    backgroundColor: colorScheme === 'dark' ? colors.surfaceMuted : colors.surface,
+    boxShadow: SHADOWS.card,
+  },
 }));
