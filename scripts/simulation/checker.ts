@@ -4,7 +4,7 @@ import type { NotificationContent } from '../../src/domain/reminder/notification
 import { countNamedPlanRequests } from './namedPlanSize';
 import { formatDueTime, isFollowUp, readNotification, type ReminderKind } from './readNotification';
 import type { Reference, ReferenceDose } from './reference';
-import { DAY_MS, MINUTE_MS } from './regimen';
+import { DAY_MS, MINUTE_MS, toInstant } from './regimen';
 import { createTally, type Platform } from './tally';
 
 export const MAX_PENDING_COUNTS = { ios: 60, android: 400 };
@@ -23,6 +23,8 @@ export class Checker {
   readonly tally = createTally();
   /** The doses that each correct notification named, by identifier. */
   readonly namedDoses = new Map<string, ReferenceDose[]>();
+  /** True from a change of time zone until the app next runs. */
+  isPlanFromOtherZone = false;
   private readonly noticedMedicationNames = new Set<string>();
   private requiredFollowUpKeys = new Set<string>();
   private lastSync = { now: 0, budget: 0 };
@@ -37,6 +39,7 @@ export class Checker {
 
   /** Works out what the request limit leaves room for, each time that the app has run. */
   observeSync(now: number, pending: readonly NotificationContent[]): void {
+    this.isPlanFromOtherZone = false;
     const limit = MAX_PENDING_COUNTS[this.platform];
     const later = this.listExpectations(now - DAY_MS, now + 7 * DAY_MS).filter(({ instant }) => instant > now);
     const listRequests = (kind: ReminderKind): Expectation[][] => {
@@ -144,7 +147,12 @@ export class Checker {
       expectations.push({ kind: 'dose', dose, instant: dose.instant });
       if (lastInstant > dose.instant) expectations.push({ kind: 'snooze', dose, instant: lastInstant });
       if (followUpMinutes === 0) continue;
-      expectations.push({ kind: 'followUp', dose, instant: lastInstant + followUpMinutes * MINUTE_MS });
+      // A plan from another zone cannot know this zone's DST change, so its follow-ups count on the clock face.
+      const instant =
+        this.isPlanFromOtherZone && lastInstant === dose.instant
+          ? toInstant(dose.day, dose.minute + followUpMinutes)
+          : lastInstant + followUpMinutes * MINUTE_MS;
+      expectations.push({ kind: 'followUp', dose, instant });
     }
     return expectations;
   }

@@ -177,6 +177,7 @@ export class HouseholdSimulation {
     this.options.setTimeZone(timeZone);
     reference.clearCache();
     this.checker.namedDoses.clear();
+    this.checker.isPlanFromOtherZone = true;
     this.phone.clock.setTimeZone(timeZone);
     recordEvent(`arrive in ${timeZone}`);
     // Going west repeats wall-clock times and going east skips them, on either system.

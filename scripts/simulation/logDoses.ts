@@ -13,13 +13,25 @@ const RECENT_MS = 6 * 60 * MINUTE_MS;
 const getDisplayDay = ({ day, minute }: { day: number; minute: number }): number =>
   minute < DAY_START_MINUTE ? day - 1 : day;
 
+/** DST can move two doses of one medication to the same instant, and one action logs only the first. */
+function dropSimultaneousDoses(doses: readonly ReferenceDose[]): ReferenceDose[] {
+  return doses.filter(
+    (dose) =>
+      !doses.some(
+        (other) => other.medication === dose.medication && other.instant === dose.instant && other.slotId < dose.slotId,
+      ),
+  );
+}
+
 /** Logs on Today most of the recent doses, and those due within `leadMs`. Sometimes the user then taps Undo. */
 export async function logInApp({ services, reference, random, recordEvent }: Household, leadMs: number): Promise<void> {
   const now = services.clock.getNow();
   const displayedToday = getDisplayDay(toLocalReading(now));
-  const doses = reference
-    .listOutstandingBetween(now - RECENT_MS, now + leadMs)
-    .filter((dose) => getDisplayDay(dose) <= displayedToday && random.hasChance(0.9));
+  const doses = dropSimultaneousDoses(
+    reference
+      .listOutstandingBetween(now - RECENT_MS, now + leadMs)
+      .filter((dose) => getDisplayDay(dose) <= displayedToday && random.hasChance(0.9)),
+  );
   if (doses.length === 0) return;
   const doseReferences = doses.map(({ slotId, day, medication }) => {
     const date = fromEpochDay(day);
@@ -54,7 +66,7 @@ export async function answerNotifications(
     system.respond(identifier, action);
     const response = services.notifications.takeLaunchResponse();
     if (response !== null) await handleResponse(services, response);
-    for (const { key } of doses) {
+    for (const { key } of action === 'taken' ? dropSimultaneousDoses(doses) : doses) {
       if (action === 'taken') reference.loggedKeys.add(key);
       else reference.snoozeEnds.set(key, now + SNOOZE_MINUTES * MINUTE_MS);
     }
