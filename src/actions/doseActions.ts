@@ -2,7 +2,7 @@ import { deleteRecord, doseRecordTable, findRecord } from '../database/doseRecor
 import { findMedication } from '../database/medicationRepository';
 import { readDisplayedToday, readDose } from '../database/readDoses';
 import { getSettings } from '../database/settingsRepository';
-import { EDITABLE_DAY_COUNT, isEditableDay } from '../domain/dose/displayDay';
+import { describeReadOnlyDay, isEditableDay } from '../domain/dose/displayDay';
 import { isOutstanding, type DoseFacts, type DoseRecord, type DoseReference } from '../domain/dose/dose';
 import { createRecord, toRecordedDateTime, type DoseOutcome } from '../domain/dose/doseRecord';
 import { getIntakeStatus } from '../domain/dose/doseState';
@@ -42,9 +42,7 @@ async function checkEditable(sql: SqlExecutor, doseTime: LocalDateTime, now: Ins
   if (isEditableDay(displayDate, displayedToday)) return;
   throw new UserFacingError(
     `displayDate ${displayDate} is not editable on ${displayedToday}`,
-    displayDate > displayedToday
-      ? 'This dose can be logged on its day.'
-      : `Doses can be changed for ${EDITABLE_DAY_COUNT} days.`,
+    describeReadOnlyDay(displayDate, displayedToday),
   );
 }
 

@@ -54,3 +54,10 @@ export function getDisplayedToday(now: Instant, doses: readonly Dose[]): Calenda
 export function isEditableDay(displayDate: CalendarDate, displayedToday: CalendarDate): boolean {
   return displayDate <= displayedToday && displayDate >= addDays(displayedToday, -EDITABLE_DAY_COUNT);
 }
+
+/** Returns, in the user's words, why a day that is not editable cannot be changed. */
+export function describeReadOnlyDay(displayDate: CalendarDate, displayedToday: CalendarDate): string {
+  return displayDate > displayedToday
+    ? 'This dose can be logged on its day.'
+    : `Doses can be changed for ${EDITABLE_DAY_COUNT} days.`;
+}

@@ -5,7 +5,7 @@ import { DoseStatusBadge } from '../../components/DoseStatusBadge';
 import { ListRow } from '../../components/ListRow';
 import { StackScreen } from '../../components/Screen';
 import { useDateFormatter } from '../../components/useDateFormatter';
-import { EDITABLE_DAY_COUNT, isEditableDay } from '../../domain/dose/displayDay';
+import { describeReadOnlyDay, isEditableDay } from '../../domain/dose/displayDay';
 import { getTakenDateTime } from '../../domain/dose/doseRecord';
 import { formatPosition, getDoseState } from '../../domain/dose/doseState';
 import { formatQuantity } from '../../domain/medication/quantity';
@@ -44,10 +44,7 @@ export function DoseDetailScreen({ navigation, route }: RootScreenProps<'DoseDet
   }
 
   const takenDateTime = dose.record && getTakenDateTime(dose.record);
-  const explanation =
-    displayDate > displayedToday
-      ? 'This dose can be logged on its day.'
-      : `Doses can be changed for ${EDITABLE_DAY_COUNT} days.`;
+  const explanation = describeReadOnlyDay(displayDate, displayedToday);
   return (
     <StackScreen title="Dose" onBack={() => navigation.goBack()}>
       {hero}

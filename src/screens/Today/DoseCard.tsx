@@ -8,12 +8,13 @@ import { getTakenDateTime } from '../../domain/dose/doseRecord';
 import { DOSE_STATE_LABELS, formatPosition } from '../../domain/dose/doseState';
 import { needsVerification } from '../../domain/medication/medication';
 import { formatMedicationTitle, formatQuantity } from '../../domain/medication/quantity';
+import { UNVERIFIED_LABEL } from '../../domain/overview/medicationMarks';
 import { createStyles } from '../../theme/createStyles';
 import { RADIUS, SPACING } from '../../theme/layout';
 import { formatDoseTime } from '../doses/doseText';
 import type { DoseItem } from './dayItems';
 import { DoseActions } from './DoseActions';
-import { DoseSummary, VERIFY_LABEL } from './DoseSummary';
+import { DoseSummary } from './DoseSummary';
 import type { LogHandler } from './useDoseLogging';
 
 interface DoseCardProps extends Pick<DoseItem, 'dose' | 'state' | 'unloggedState' | 'person' | 'medication'> {
@@ -44,7 +45,7 @@ export const DoseCard = memo(function DoseCard(props: DoseCardProps): ReactEleme
     `${person.name}, ${quantity}, ${time}`,
     position,
     note && `“${note}”`,
-    isUnverified && VERIFY_LABEL,
+    isUnverified && UNVERIFIED_LABEL,
     takenTime && `taken at ${formatter.formatTime(takenTime)}`,
   ];
 

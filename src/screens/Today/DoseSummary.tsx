@@ -9,6 +9,7 @@ import { PersonLine } from '../../components/PersonLine';
 import { Text } from '../../components/Text';
 import type { DoseState } from '../../domain/dose/doseState';
 import { needsVerification, type Medication } from '../../domain/medication/medication';
+import { UNVERIFIED_LABEL } from '../../domain/overview/medicationMarks';
 import type { Person } from '../../domain/person/person';
 import { createStyles } from '../../theme/createStyles';
 import { SPACING } from '../../theme/layout';
@@ -27,8 +28,6 @@ interface DoseSummaryProps {
   /** Null hides the badge. */
   state: DoseState | null;
 }
-
-export const VERIFY_LABEL = 'From scan — verify';
 
 export const DoseSummary = memo(function DoseSummary(props: DoseSummaryProps): ReactElement {
   const { person, medication, name, strength, quantity, time, position, note, state } = props;
@@ -52,7 +51,7 @@ export const DoseSummary = memo(function DoseSummary(props: DoseSummaryProps): R
           </Text>
         )}
         {needsVerification(medication) && (
-          <Badge label={VERIFY_LABEL} tone="late" icon={ScanText} style={styles.verifyBadge} />
+          <Badge label={UNVERIFIED_LABEL} tone="late" icon={ScanText} style={styles.verifyBadge} />
         )}
       </View>
     </>
